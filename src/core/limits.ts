@@ -1,0 +1,12 @@
+/** What the app accepts. Input past a limit is refused with a message that names it. */
+export const LIMITS = {
+  minRadiusM: 0.1,
+  maxRadiusM: 100_000,
+  maxSpanM: 500_000,
+  maxPoints: 100_000,
+  maxImportBytes: 50 * 1024 * 1024,
+  maxImportFeatures: 20_000,
+  fieldNameLength: 60,
+  fieldNotesLength: 2000,
+  groupNameLength: 40,
+} as const;
