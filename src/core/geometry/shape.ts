@@ -1,4 +1,4 @@
-import { pathLengthM, ringAreaM2, ringPerimeterM } from './ring';
+import { measureRing, pathLengthM, ringAreaM2 } from './ring';
 import { destination } from './sphere';
 import type { Circle, LatLon, Measurements, Shape } from './types';
 
@@ -13,11 +13,10 @@ export function measureShape(shape: Shape): Measurements {
       return { areaM2: Math.PI * shape.radiusM ** 2, perimeterM: 2 * Math.PI * shape.radiusM };
     case 'line':
       return { areaM2: 0, perimeterM: 0, lengthM: pathLengthM(shape.vertices) };
-    case 'polygon':
-      return {
-        areaM2: shape.holes.reduce((area, hole) => area - ringAreaM2(hole), ringAreaM2(shape.vertices)),
-        perimeterM: ringPerimeterM(shape.vertices),
-      };
+    case 'polygon': {
+      const { areaM2, perimeterM } = measureRing(shape.vertices);
+      return { areaM2: shape.holes.reduce((area, hole) => area - ringAreaM2(hole), areaM2), perimeterM };
+    }
   }
 }
 

@@ -1,0 +1,3 @@
+declare module 'polylabel' {
+  export default function polylabel(rings: number[][][], precision?: number): [number, number];
+}
