@@ -1,1 +1,9 @@
-module.exports = require('react-native-worklets/jest/resolver');
+const reactNativeResolver = require('@react-native/jest-preset/jest/resolver');
+const workletsResolver = require('react-native-worklets/jest/resolver');
+
+// Jest takes one resolver, and both packages bring their own.
+module.exports = (request, options) =>
+  workletsResolver(request, {
+    ...options,
+    defaultResolver: (path, inner) => reactNativeResolver(path, { ...inner, defaultResolver: options.defaultResolver }),
+  });

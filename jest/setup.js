@@ -1,0 +1,8 @@
+jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => ({ __esModule: true, default: require('./sqlite') }));
+jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The app's query client would hold the process open with its clean-up timers.
+afterAll(() => require('../src/hooks/queries').queryClient.clear());

@@ -1,0 +1,83 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/CrashBoundary';
+import { Directed } from '@/components/Directed';
+import { FailurePage } from '@/components/FailurePage';
+import { ICON_FONT } from '@/components/Icon';
+import { NoticeBar } from '@/components/NoticeBar';
+import { queryClient } from '@/hooks/queries';
+import { useLanguageFonts } from '@/hooks/useLanguageFonts';
+import { useStartup } from '@/hooks/useStartup';
+import { useWidgetSync } from '@/hooks/useWidgetSync';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { useSettings } from '@/store/settings';
+import { SchemeContext } from '@/theme';
+import { FontContext } from '@/theme/fonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+function RunningApp(): ReactNode {
+  useWidgetSync();
+  return (
+    <>
+      <RootNavigator />
+      <NoticeBar />
+    </>
+  );
+}
+
+export function App(): ReactNode {
+  const { t } = useTranslation();
+  const startup = useStartup();
+  const families = useLanguageFonts(startup.status !== 'opening');
+  const [iconsLoaded, iconsError] = useFonts(ICON_FONT);
+  const theme = useSettings((settings) => settings.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  const ready = startup.status !== 'opening' && families !== null && (iconsLoaded || iconsError !== null);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <SchemeContext value={scheme}>
+      <FontContext value={families}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <CrashBoundary>
+          <GestureHandlerRootView style={styles.fill}>
+            <KeyboardProvider>
+              <SafeAreaProvider>
+                <QueryClientProvider client={queryClient}>
+                  <Directed style={styles.fill}>
+                    {startup.status === 'failed' ? (
+                      <FailurePage
+                        title={t('app.openFailed')}
+                        hint={t(`app.openFailed.${startup.reason}`)}
+                        cause={startup.cause}
+                        onRetry={startup.retry}
+                      />
+                    ) : (
+                      <RunningApp />
+                    )}
+                  </Directed>
+                </QueryClientProvider>
+              </SafeAreaProvider>
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </CrashBoundary>
+      </FontContext>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

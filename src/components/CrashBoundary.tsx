@@ -1,0 +1,33 @@
+import { Component, type ErrorInfo, type PropsWithChildren, type ReactNode } from 'react';
+import { i18n } from '@/i18n';
+import { logCrash } from '@/services/device/crashLog';
+import { FailurePage } from './FailurePage';
+
+interface State {
+  error: Error | null;
+}
+
+export class CrashBoundary extends Component<PropsWithChildren, State> {
+  state: State = { error: null };
+
+  static getDerivedStateFromError(error: Error): State {
+    return { error };
+  }
+
+  componentDidCatch(error: Error, info: ErrorInfo): void {
+    logCrash(error, info.componentStack ?? '');
+  }
+
+  render(): ReactNode {
+    const { error } = this.state;
+    if (!error) return this.props.children;
+    return (
+      <FailurePage
+        title={i18n.t('app.crashed')}
+        hint={i18n.t('app.crashedHint')}
+        cause={error.message}
+        onRetry={() => this.setState({ error: null })}
+      />
+    );
+  }
+}

@@ -1,0 +1,55 @@
+import { useContext, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { RADIUS, SPACE, themedStyles, TOUCH_SIZE, TYPE, useColors } from '@/theme';
+import { FontContext } from '@/theme/fonts';
+import { Text } from './Text';
+
+/** The filled box of every input and picker. */
+export const useInputStyles = themedStyles((colors) => ({
+  field: { gap: SPACE.xs },
+  box: {
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+  },
+  text: { fontSize: TYPE.control, color: colors.text },
+  multiline: { minHeight: 96, paddingVertical: SPACE.m, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.error },
+}));
+
+export function FieldError({ error }: { error?: string }): ReactNode {
+  if (!error) return null;
+  return (
+    <Text role="alert" tone="error">
+      {error}
+    </Text>
+  );
+}
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** For a search box, whose placeholder says what it is. */
+  hideLabel?: boolean;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hideLabel, error, style, ...props }: TextFieldProps): ReactNode {
+  const styles = useInputStyles();
+  const font = { fontFamily: useContext(FontContext).regular };
+  return (
+    <View style={styles.field}>
+      {!hideLabel && <Text tone="muted">{label}</Text>}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={useColors().muted}
+        style={[styles.box, styles.text, font, props.multiline && styles.multiline, !!error && styles.invalid, style]}
+        {...props}
+      />
+      <FieldError error={error} />
+    </View>
+  );
+}

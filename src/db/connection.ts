@@ -1,0 +1,57 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { MIGRATIONS } from './migrations';
+
+export type Db = SQLiteDatabase;
+
+export class NewerDatabaseError extends Error {}
+
+async function atomically<Value>(db: Db, work: (db: Db) => Promise<Value>): Promise<Value> {
+  await db.execAsync('BEGIN');
+  try {
+    const value = await work(db);
+    await db.execAsync('COMMIT');
+    return value;
+  } catch (error) {
+    // SQLite has already rolled back after some errors, a full disk among them.
+    if (await db.isInTransactionAsync()) await db.execAsync('ROLLBACK');
+    throw error;
+  }
+}
+
+async function migrate(db: Db): Promise<void> {
+  const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError(`${version} > ${MIGRATIONS.length}`);
+  for (let next = version; next < MIGRATIONS.length; next++) {
+    await atomically(db, () => db.execAsync(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
+  }
+}
+
+async function open(): Promise<Db> {
+  const db = await openDatabaseAsync('land.db');
+  try {
+    await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.closeAsync();
+    throw error;
+  }
+}
+
+let connection: Db | undefined;
+let queue: Promise<unknown> = Promise.resolve();
+
+/**
+ * Runs `work` on the one connection, after all earlier work: overlapping transactions would fail, and a read
+ * must not see half of one. Inside `work`, use the `db` that it is given; a nested call would wait for ever.
+ */
+export function withDb<Value>(work: (db: Db) => Promise<Value>): Promise<Value> {
+  const result = queue.then(async () => work((connection ??= await open())));
+  queue = Promise.allSettled([result]);
+  return result;
+}
+
+/** Like `withDb`, and all of `work` is stored or none of it. */
+export function inTransaction<Value>(work: (db: Db) => Promise<Value>): Promise<Value> {
+  return withDb((db) => atomically(db, work));
+}

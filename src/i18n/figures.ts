@@ -1,0 +1,91 @@
+import type { TFunction } from 'i18next';
+import { localSizes, type UnitSettings } from '@/core/settings';
+import { AREA_DECIMALS, DISTANCE_DECIMALS, exactDecimals, formatFixed, readableDecimals } from '@/core/units/format';
+import type { DecimalMark } from '@/core/units/parseNumber';
+import { areaUnitM2, DISTANCE_UNIT_M, type AreaUnit, type DistanceUnit, type LocalSizes } from '@/core/units/units';
+import { LANGUAGES, type LanguageCode } from './languages';
+
+export interface ExactFigure {
+  text: string;
+  /** Whether `text` leaves digits out. */
+  rounded: boolean;
+}
+
+/** Writes measurements in the user's units and language. A unit that is left out is the chosen one. */
+export interface Figures {
+  areaUnit: AreaUnit;
+  distanceUnit: DistanceUnit;
+  sizes: LocalSizes;
+  decimalMark: DecimalMark;
+  /** Exactly `decimals` decimals. */
+  fixed(value: number, decimals: number): string;
+  /** At least `decimals` decimals; a small value gets more, so that it never reads as 0. */
+  number(value: number, decimals: number): string;
+  /** Every digit of a value that someone could have typed, ungrouped as an input holds it. */
+  exact(value: number, roundedDecimals: number): ExactFigure;
+  /** A bigha names its state. */
+  areaLabel(unit?: AreaUnit): string;
+  areaNumber(m2: number, unit?: AreaUnit): string;
+  area(m2: number, unit?: AreaUnit): string;
+  distance(metres: number, unit?: DistanceUnit): string;
+  /** A length in the chosen unit, in full where it was typed or snapped. */
+  exactLength(metres: number): ExactFigure;
+  /** "120 ft", or "≈ 328.08 ft" where it is rounded. */
+  exactDistance(metres: number): string;
+  /** "π × 100² =", with ≈ where the radius shown is rounded. */
+  formula(radiusM: number): string;
+  /** The formula's value, in the square of the chosen distance unit. */
+  formulaResult(radiusM: number): string;
+}
+
+export function createFigures(t: TFunction, language: LanguageCode, units: UnitSettings): Figures {
+  const { numberLocale, decimalMark } = LANGUAGES[language];
+  const { areaUnit, distanceUnit } = units;
+  const sizes = localSizes(units);
+  const unitM = DISTANCE_UNIT_M[distanceUnit];
+
+  // A drag writes several figures a frame, so each label is translated once.
+  const labels = new Map<string, string>();
+  const label = (key: `unit.${AreaUnit | DistanceUnit}` | `square.${DistanceUnit}`): string => {
+    if (!labels.has(key)) labels.set(key, t(key, { state: t(`state.${units.bighaState}`) }));
+    return labels.get(key) as string;
+  };
+
+  const figures: Figures = {
+    areaUnit,
+    distanceUnit,
+    sizes,
+    decimalMark,
+    fixed: (value, decimals) => formatFixed(value, decimals, numberLocale),
+    number: (value, decimals) => figures.fixed(value, readableDecimals(value, decimals)),
+    exact(value, roundedDecimals) {
+      const decimals = exactDecimals(value);
+      const text = formatFixed(value, decimals ?? readableDecimals(value, roundedDecimals), numberLocale, false);
+      return { text, rounded: decimals === null };
+    },
+    areaLabel: (unit = areaUnit) => label(`unit.${unit}`),
+    areaNumber(m2, unit = areaUnit) {
+      if (unit === 'm2' && m2 >= 0.01) return figures.fixed(m2, AREA_DECIMALS.m2);
+      return figures.number(m2 / areaUnitM2(unit, sizes), AREA_DECIMALS[unit]);
+    },
+    area: (m2, unit) => `${figures.areaNumber(m2, unit)} ${figures.areaLabel(unit)}`,
+    distance: (metres, unit = distanceUnit) =>
+      `${figures.number(metres / DISTANCE_UNIT_M[unit], DISTANCE_DECIMALS[unit])} ${label(`unit.${unit}`)}`,
+    exactLength: (metres) => figures.exact(metres / unitM, DISTANCE_DECIMALS[distanceUnit]),
+    exactDistance(metres) {
+      const { text, rounded } = figures.exactLength(metres);
+      return `${rounded ? '≈ ' : ''}${text} ${label(`unit.${distanceUnit}`)}`;
+    },
+    formula(radiusM) {
+      const { text, rounded } = figures.exactLength(radiusM);
+      return `π × ${text}² ${rounded ? '≈' : '='}`;
+    },
+    formulaResult(radiusM) {
+      const value = Math.PI * (radiusM / unitM) ** 2;
+      const text =
+        distanceUnit === 'm' ? figures.areaNumber(value, 'm2') : figures.number(value, DISTANCE_DECIMALS[distanceUnit]);
+      return `${text} ${label(`square.${distanceUnit}`)}`;
+    },
+  };
+  return figures;
+}

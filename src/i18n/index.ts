@@ -1,0 +1,29 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import type { LanguageCode } from './languages';
+import en from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    keySeparator: false;
+    resources: { translation: typeof en };
+  }
+}
+
+export type TextKey = keyof typeof en;
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  keySeparator: false,
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export function applyLanguage(code: LanguageCode): void {
+  void i18n.changeLanguage(code);
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MODE_ICONS } from '@/components/modeIcons';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { MODES } from '@/core/modes/modes';
+import { useStartMeasuring } from '@/hooks/useStartMeasuring';
+
+export function NewMeasurementSheet({ visible, onClose }: { visible: boolean; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startMeasuring = useStartMeasuring();
+  return (
+    <Sheet title={t('tab.new')} visible={visible} onClose={onClose}>
+      {MODES.map((mode) => (
+        <Row
+          key={mode}
+          icon={MODE_ICONS[mode]}
+          title={t(`mode.${mode}`)}
+          detail={t(`mode.${mode}.about`)}
+          onPress={() => {
+            onClose();
+            startMeasuring(mode);
+          }}
+          testID={`new-${mode}`}
+        />
+      ))}
+      <Row
+        icon="file-import"
+        title={t('common.import')}
+        detail={t('mode.import.about')}
+        onPress={() => {
+          onClose();
+          navigation.navigate('Import');
+        }}
+        testID="new-import"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { LatLon, Shape } from '@/core/geometry/types';
+import type { FieldSource } from '@/core/records';
+import type { DraftSlot } from '@/store/drafts';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  Measure: undefined;
+  Fields: undefined;
+  Tools: undefined;
+};
+
+export type Routes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `slot` is the draft to discard once the field is stored. */
+  SaveField: { shape: Shape; source: FieldSource; slot: DraftSlot };
+  FieldDetail: { fieldId: string };
+  EditField: { fieldId: string };
+  EditGeometry: { fieldId: string };
+  Split: { fieldId: string };
+  PointEditor: { fieldId?: string; pointId?: string };
+  ActivityEditor: { fieldId: string; activityId?: string };
+  Reminders: undefined;
+  ReminderEditor: { fieldId?: string; reminderId?: string };
+  Photo: { photoId: string };
+  Import: undefined;
+  /** Without a field, all fields. */
+  Export: { fieldId?: string };
+  MyLocation: undefined;
+  Navigate: { target?: LatLon & { name: string } };
+  Converter: undefined;
+  GeotagCamera: { fieldId?: string };
+  Unfiled: undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+declare global {
+  // React Navigation types useNavigation() through this namespace.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function PointEditorScreen(): ReactNode {
+  return null;
+}

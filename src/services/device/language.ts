@@ -1,0 +1,8 @@
+import { getLocales } from 'expo-localization';
+import { LANGUAGE_CODES, type LanguageCode } from '@/i18n/languages';
+
+/** The first of the device's preferred languages that the app speaks. */
+export function deviceLanguage(): LanguageCode {
+  const spoken = getLocales().flatMap(({ languageCode }) => LANGUAGE_CODES.filter((code) => code === languageCode));
+  return spoken[0] ?? 'en';
+}

@@ -1,0 +1,20 @@
+import * as Location from 'expo-location';
+import type { LocationAccess } from './types';
+
+async function toAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
+  if (!permission.granted) return permission.canAskAgain ? 'unasked' : 'denied';
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  return permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced'
+    ? 'approximate'
+    : 'granted';
+}
+
+/** Never prompts. */
+export async function checkLocationAccess(): Promise<LocationAccess> {
+  return toAccess(await Location.getForegroundPermissionsAsync());
+}
+
+/** Prompts where the system still allows it, for use while the app is open only. */
+export async function askLocationAccess(): Promise<LocationAccess> {
+  return toAccess(await Location.requestForegroundPermissionsAsync());
+}
