@@ -1,0 +1,18 @@
+import { Camera, type PermissionResponse } from 'expo-camera';
+
+/** `unasked`: the system will still show its prompt. `denied`: only its settings can help. */
+export type CameraAccess = 'granted' | 'unasked' | 'denied';
+
+function toAccess({ granted, canAskAgain }: PermissionResponse): CameraAccess {
+  if (granted) return 'granted';
+  return canAskAgain ? 'unasked' : 'denied';
+}
+
+/** Never prompts. */
+export async function checkCameraAccess(): Promise<CameraAccess> {
+  return toAccess(await Camera.getCameraPermissionsAsync());
+}
+
+export async function askCameraAccess(): Promise<CameraAccess> {
+  return toAccess(await Camera.requestCameraPermissionsAsync());
+}
