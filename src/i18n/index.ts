@@ -1,8 +1,10 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { loadDictionary } from './dictionary';
 import type { LanguageCode } from './languages';
 import en from './locales/en';
+import { declareLanguage } from './pageLanguage';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,7 +13,7 @@ declare module 'i18next' {
   }
 }
 
-export type TextKey = keyof typeof en;
+export type { TextKey } from './dictionary';
 
 export const i18n = createInstance();
 
@@ -25,5 +27,7 @@ void i18n.use(initReactI18next).init({
 });
 
 export function applyLanguage(code: LanguageCode): void {
+  if (!i18n.hasResourceBundle(code, 'translation')) i18n.addResourceBundle(code, 'translation', loadDictionary(code));
   void i18n.changeLanguage(code);
+  declareLanguage(code);
 }
