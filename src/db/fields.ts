@@ -1,48 +1,97 @@
-import { randomUUID } from 'expo-crypto';
 import { measureShape } from '@/core/geometry/shape';
+import { thumbnailPath } from '@/core/geometry/thumbnail';
 import type { Shape } from '@/core/geometry/types';
+import { searchKey, sortKey } from '@/core/names';
 import type { Field, NewField } from '@/core/records';
 import type { Db } from './connection';
+import { insertRows, updateRow, type Columns } from './rows';
 
 type FieldRow = Omit<Field, 'shape' | 'lengthM'> & { shape: string; lengthM: number | null };
+
+const SELECT_FIELD = `SELECT id, name, notes, groupId, parentId, source, areaM2, perimeterM, lengthM, createdAt, updatedAt, shape
+  FROM fields`;
+
+/** Names `family`: the field whose id is the first value, its parts, and theirs. */
+const WITH_FAMILY = `WITH RECURSIVE family (id) AS (
+  SELECT ? UNION ALL SELECT fields.id FROM fields JOIN family ON parentId = family.id)`;
 
 function toField({ shape, lengthM, ...row }: FieldRow): Field {
   return { ...row, shape: JSON.parse(shape) as Shape, lengthM: lengthM ?? undefined };
 }
 
-function shapeColumns(shape: Shape): (string | number | null)[] {
+function nameColumns(name: string): Columns {
+  return { name, searchKey: searchKey(name), sortKey: sortKey(name) };
+}
+
+function shapeColumns(shape: Shape): Columns {
   const { areaM2, perimeterM, lengthM = null } = measureShape(shape);
-  return [JSON.stringify(shape), areaM2, perimeterM, lengthM];
+  return {
+    geometryType: shape.type,
+    areaM2,
+    perimeterM,
+    lengthM,
+    radiusM: shape.type === 'circle' ? shape.radiusM : null,
+    thumbnail: thumbnailPath(shape),
+    shape: JSON.stringify(shape),
+  };
 }
 
 /** Returns the new ids, in order. */
-export async function insertFields(db: Db, fields: readonly NewField[]): Promise<string[]> {
+export function insertFields(db: Db, fields: readonly NewField[]): Promise<string[]> {
   const now = new Date().toISOString();
-  const ids: string[] = [];
-  for (const { name, notes, source, shape, groupId = null, parentId = null } of fields) {
-    const id = randomUUID();
-    await db.runAsync(
-      `INSERT INTO fields (id, name, notes, source, groupId, parentId, createdAt, updatedAt, shape, areaM2, perimeterM, lengthM)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      [id, name, notes, source, groupId, parentId, now, now, ...shapeColumns(shape)],
-    );
-    ids.push(id);
-  }
-  return ids;
+  return insertRows(db, 'fields', fields, ({ name, notes, source, shape, groupId = null, parentId = null }) => ({
+    ...nameColumns(name),
+    ...shapeColumns(shape),
+    notes,
+    source,
+    groupId,
+    parentId,
+    createdAt: now,
+    updatedAt: now,
+  }));
 }
 
-export async function updateFieldShape(db: Db, id: string, shape: Shape): Promise<void> {
+export function updateFieldShape(db: Db, id: string, shape: Shape): Promise<void> {
+  return updateRow(db, 'fields', id, { ...shapeColumns(shape), updatedAt: new Date().toISOString() });
+}
+
+export function updateFieldText(db: Db, id: string, name: string, notes: string): Promise<void> {
+  return updateRow(db, 'fields', id, { ...nameColumns(name), notes, updatedAt: new Date().toISOString() });
+}
+
+/** Its parts move with it. */
+export async function moveFieldToGroup(db: Db, id: string, groupId: string | null): Promise<void> {
   await db.runAsync(
-    'UPDATE fields SET shape = ?, areaM2 = ?, perimeterM = ?, lengthM = ?, updatedAt = ? WHERE id = ?',
-    [...shapeColumns(shape), new Date().toISOString(), id],
+    `${WITH_FAMILY} UPDATE fields SET groupId = ? WHERE id IN family AND (SELECT groupId FROM fields WHERE id = ?) IS NOT ?`,
+    [id, groupId, id, groupId],
   );
 }
 
 export async function getField(db: Db, id: string): Promise<Field | null> {
-  const row = await db.getFirstAsync<FieldRow>('SELECT * FROM fields WHERE id = ?', id);
+  const row = await db.getFirstAsync<FieldRow>(`${SELECT_FIELD} WHERE id = ?`, id);
   return row && toField(row);
 }
 
 export async function getAllFields(db: Db): Promise<Field[]> {
-  return (await db.getAllAsync<FieldRow>('SELECT * FROM fields ORDER BY rowid')).map(toField);
+  return (await db.getAllAsync<FieldRow>(`${SELECT_FIELD} ORDER BY rowid`)).map(toField);
+}
+
+export async function getParts(db: Db, parentId: string): Promise<Field[]> {
+  return (await db.getAllAsync<FieldRow>(`${SELECT_FIELD} WHERE parentId = ? ORDER BY rowid`, parentId)).map(toField);
+}
+
+/** Their photo files stay until the next sweep, so call it inside `deleteWithPhotos`. */
+export async function deleteParts(db: Db, parentId: string): Promise<void> {
+  await db.runAsync('DELETE FROM fields WHERE parentId = ?', parentId);
+}
+
+export const BELONGINGS = ['parts', 'points', 'activities', 'reminders', 'photos'] as const;
+export type Belongings = Record<(typeof BELONGINGS)[number], number>;
+
+/** What deleting the field would take with it. */
+export function countBelongings(db: Db, id: string): Promise<Belongings | null> {
+  const counts = BELONGINGS.slice(1).map(
+    (table) => `(SELECT count(*) FROM ${table} WHERE fieldId IN family) AS ${table}`,
+  );
+  return db.getFirstAsync(`${WITH_FAMILY} SELECT (SELECT count(*) - 1 FROM family) AS parts, ${counts.join()}`, id);
 }

@@ -1,9 +1,86 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { Field } from '@/core/records';
-import { getField } from '@/db/fields';
-import { useDbQuery } from './queries';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { Shape } from '@/core/geometry/types';
+import type { Field, FieldOrder, FieldSource, FieldSummary, NewPhoto } from '@/core/records';
+import { inTransaction } from '@/db/connection';
+import { getFieldSummary, getLatestField, getPartSummaries, searchFields } from '@/db/fieldLists';
+import {
+  countBelongings,
+  getField,
+  getParts,
+  insertFields,
+  moveFieldToGroup,
+  updateFieldText,
+  type Belongings,
+} from '@/db/fields';
+import { ensureGroup } from '@/db/groups';
+import { deleteRow } from '@/db/rows';
+import { deleteWithPhotos, saveWithPhotos } from '@/services/photos/album';
+import { useDbMutation, useDbQuery } from './queries';
+import { useLongList, type LongList } from './useLongList';
 
 /** Null for a field that has been deleted. */
 export function useField(id: string): UseQueryResult<Field | null> {
   return useDbQuery(['field', id], (db) => getField(db, id));
+}
+
+export function useFieldSummary(id: string | null): UseQueryResult<FieldSummary | null> {
+  return useDbQuery(['fieldSummary', id], async (db) => (id ? getFieldSummary(db, id) : null));
+}
+
+/** The one saved or changed last. */
+export function useLatestField(): UseQueryResult<FieldSummary | null> {
+  return useDbQuery(['latestField'], getLatestField);
+}
+
+export function useParts(id: string): UseQueryResult<Field[]> {
+  return useDbQuery(['parts', id], (db) => getParts(db, id));
+}
+
+export function usePartSummaries(id: string): UseQueryResult<FieldSummary[]> {
+  return useDbQuery(['partSummaries', id], (db) => getPartSummaries(db, id));
+}
+
+export function useFieldSearch(text: string, order: FieldOrder): LongList<FieldSummary> {
+  return useLongList(['fieldSearch', text, order], (db, limit) => searchFields(db, { text, order, limit }));
+}
+
+export function useBelongings(id: string): UseQueryResult<Belongings | null> {
+  return useDbQuery(['belongings', id], (db) => countBelongings(db, id));
+}
+
+export interface FieldDetails {
+  name: string;
+  notes: string;
+  /** A group's name, old or new. Empty for no group. */
+  group: string;
+}
+
+type FieldToSave = FieldDetails & { shape: Shape; source: FieldSource; photos: readonly NewPhoto[] };
+
+/** Gives the new field's id. */
+export function useCreateField(): UseMutationResult<string, Error, FieldToSave> {
+  return useDbMutation(async ({ photos, group, ...field }) => {
+    const { fieldId } = await saveWithPhotos(photos, async (db) => {
+      const [id] = await insertFields(db, [{ ...field, groupId: await ensureGroup(db, group) }]);
+      return id;
+    });
+    return fieldId;
+  });
+}
+
+export function useEditField(id: string): UseMutationResult<void, Error, FieldDetails> {
+  return useDbMutation(({ name, notes, group }) =>
+    inTransaction(async (db) => {
+      await updateFieldText(db, id, name, notes);
+      await moveFieldToGroup(db, id, await ensureGroup(db, group));
+    }),
+  );
+}
+
+export function useMoveField(id: string): UseMutationResult<void, Error, string> {
+  return useDbMutation((group) => inTransaction(async (db) => moveFieldToGroup(db, id, await ensureGroup(db, group))));
+}
+
+export function useDeleteField(): UseMutationResult<void, Error, string> {
+  return useDbMutation((id) => deleteWithPhotos((db) => deleteRow(db, 'fields', id)));
 }

@@ -1,0 +1,69 @@
+import { searchKey } from '@/core/names';
+import type { FieldOrder, FieldSummary } from '@/core/records';
+import type { Db } from './connection';
+
+// Every read here walks an index in order and stops at its limit, so it costs the same however many fields there are.
+
+const SELECT_SUMMARY = `SELECT f.id, f.name, f.groupId, f.geometryType, f.areaM2, f.lengthM, f.radiusM, f.thumbnail,
+  f.createdAt, (SELECT name FROM fields WHERE id = f.parentId) AS parentName`;
+
+const ORDER_BY: Record<FieldOrder, string> = {
+  name: 'f.sortKey',
+  date: 'f.createdAt DESC, f.sortKey',
+  area: 'f.areaM2 DESC, f.lengthM DESC',
+};
+const LATEST_FIRST = 'ORDER BY updatedAt DESC, rowid DESC';
+
+export interface FieldSearch {
+  /** Part of a field's name or of its group's. */
+  text: string;
+  order: FieldOrder;
+  limit: number;
+}
+
+/** Group by group, with the fields of no group last. */
+export async function searchFields(db: Db, { text, order, limit }: FieldSearch): Promise<FieldSummary[]> {
+  const key = searchKey(text);
+  const grouped = await db.getAllAsync<FieldSummary>(
+    `${SELECT_SUMMARY} FROM groups g CROSS JOIN fields f INDEXED BY fields_by_${order} ON f.groupId = g.id
+     WHERE instr(g.searchKey, ?) OR instr(f.searchKey, ?) ORDER BY g.searchKey, ${ORDER_BY[order]} LIMIT ?`,
+    [key, key, limit],
+  );
+  const ungrouped = await db.getAllAsync<FieldSummary>(
+    `${SELECT_SUMMARY} FROM fields f INDEXED BY fields_by_${order}
+     WHERE f.groupId IS NULL AND instr(f.searchKey, ?) ORDER BY ${ORDER_BY[order]} LIMIT ?`,
+    [key, limit - grouped.length],
+  );
+  return [...grouped, ...ungrouped];
+}
+
+export function getFieldSummary(db: Db, id: string): Promise<FieldSummary | null> {
+  return db.getFirstAsync(`${SELECT_SUMMARY} FROM fields f WHERE id = ?`, id);
+}
+
+export function getPartSummaries(db: Db, parentId: string): Promise<FieldSummary[]> {
+  return db.getAllAsync(`${SELECT_SUMMARY} FROM fields f WHERE parentId = ? ORDER BY rowid`, parentId);
+}
+
+export function getLatestField(db: Db): Promise<FieldSummary | null> {
+  return db.getFirstAsync(`${SELECT_SUMMARY} FROM fields f ${LATEST_FIRST} LIMIT 1`);
+}
+
+/** Whole fields only, or one split would push two of them out. */
+export function getRecentFields(db: Db, limit: number): Promise<FieldSummary[]> {
+  return db.getAllAsync(
+    `${SELECT_SUMMARY} FROM fields f INDEXED BY fields_by_update WHERE parentId IS NULL ${LATEST_FIRST} LIMIT ?`,
+    limit,
+  );
+}
+
+/** The area first saved between each pair of neighbouring instants. A split field counts once. */
+export async function sumAreasBetween(db: Db, instants: readonly string[]): Promise<number[]> {
+  const sums = await db.getAllAsync<{ areaM2: number }>(
+    `WITH periods (since, until) AS (VALUES ${instants.slice(1).map(() => '(?, ?)')})
+     SELECT (SELECT total(areaM2) FROM fields WHERE parentId IS NULL AND createdAt >= since AND createdAt < until) AS areaM2
+     FROM periods ORDER BY since`,
+    instants.slice(1).flatMap((until, index) => [instants[index], until]),
+  );
+  return sums.map(({ areaM2 }) => areaM2);
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import type { Db } from './connection';
+
+type Table = 'fields' | 'groups' | 'photos' | 'points' | 'activities' | 'reminders';
+
+/** Values by column. The keys become SQL, so they are always written out in code. */
+export type Columns = Record<string, string | number | boolean | null>;
+
+/** Each statement is a round trip to the database's thread, and SQLite takes 32,766 values in one. */
+const ROWS_PER_STATEMENT = 200;
+
+/** Returns the new ids, in order. `toColumns` gives the same keys for every item. */
+export async function insertRows<Item>(
+  db: Db,
+  table: Table,
+  items: readonly Item[],
+  toColumns: (item: Item) => Columns,
+): Promise<string[]> {
+  const ids: string[] = [];
+  for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT) {
+    const rows = items
+      .slice(start, start + ROWS_PER_STATEMENT)
+      .map((item) => ({ id: randomUUID(), ...toColumns(item) }));
+    const names = Object.keys(rows[0]);
+    const slots = `(${names.map(() => '?').join()})`;
+    await db.runAsync(
+      `INSERT INTO ${table} (${names.join()}) VALUES ${rows.map(() => slots).join()}`,
+      rows.flatMap((row) => Object.values(row)),
+    );
+    ids.push(...rows.map(({ id }) => id));
+  }
+  return ids;
+}
+
+export async function insertRow(db: Db, table: Table, columns: Columns): Promise<string> {
+  return (await insertRows(db, table, [columns], () => columns))[0];
+}
+
+export async function updateRow(db: Db, table: Table, id: string, columns: Columns): Promise<void> {
+  const assignments = Object.keys(columns).map((name) => `${name} = ?`);
+  await db.runAsync(`UPDATE ${table} SET ${assignments.join()} WHERE id = ?`, [...Object.values(columns), id]);
+}
+
+export async function deleteRow(db: Db, table: Table, id: string): Promise<void> {
+  await db.runAsync(`DELETE FROM ${table} WHERE id = ?`, id);
+}
+
+export async function deleteAllRows(db: Db): Promise<void> {
+  const tables = ['weather', 'reminders', 'activities', 'points', 'photos', 'fields', 'groups', 'state'];
+  await db.execAsync(tables.map((table) => `DELETE FROM ${table}`).join(';'));
+}

@@ -1,0 +1,20 @@
+import dayjs from 'dayjs';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const TICK_MS = 10_000;
+
+/** The start of the present minute or day, in milliseconds. The component is drawn again when it changes. */
+export function useStartOf(unit: 'minute' | 'day'): number {
+  const [start, setStart] = useState(() => dayjs().startOf(unit).valueOf());
+  useEffect(() => {
+    const update = (): void => setStart(dayjs().startOf(unit).valueOf());
+    const timer = setInterval(update, TICK_MS);
+    const subscription = AppState.addEventListener('change', update);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [unit]);
+  return start;
+}

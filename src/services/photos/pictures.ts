@@ -1,0 +1,31 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+const LONGEST_SIDE_PX = 2048;
+const JPEG_QUALITY = 0.85;
+
+/** Empty if the user backs out. The system's picker needs no permission. */
+export async function pickFromGallery(): Promise<string[]> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true });
+  return assets?.map(({ uri }) => uri) ?? [];
+}
+
+/** A copy in the cache that any app can open (iOS gives HEIC) and that a small phone has room for. */
+export async function toJpeg(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  let image = await context.renderAsync();
+  try {
+    const { width, height } = image;
+    if (Math.max(width, height) > LONGEST_SIDE_PX) {
+      const large = image;
+      image = await context
+        .resize(width > height ? { width: LONGEST_SIDE_PX } : { height: LONGEST_SIDE_PX })
+        .renderAsync();
+      large.release();
+    }
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  } finally {
+    image.release();
+    context.release();
+  }
+}
