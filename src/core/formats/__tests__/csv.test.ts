@@ -1,0 +1,88 @@
+import type { LatLon } from '@/core/geometry/types';
+import { at, closed, read, sizes, skips, square } from './fixtures';
+
+const rowsOf = (name: string, path: LatLon[]) =>
+  path.map(({ lat, lon }) => `${name},${lat.toFixed(8)},${lon.toFixed(8)}`);
+const A = rowsOf('खेत', square(100));
+const B = rowsOf('B', square(50, 200));
+const csv = (...rows: string[]) => ['name,lat,lon', ...rows, ''].join('\n');
+const clean = csv(...A, ...B);
+const BOTH = ['खेत', 10_000, 'B', 2500];
+
+test.each([
+  ['a clean file', clean],
+  ['a byte-order mark and Windows line ends', `\ufeff${clean.replace(/\n/g, '\r\n')}`],
+  ['old Mac line ends', clean.replace(/\n/g, '\r')],
+  ['mixed line ends', clean.replace('\n', '\r\n')],
+  ['semicolons and decimal commas', `sep=;\n${clean.replace(/,/g, ';').replace(/\./g, ',')}`],
+  ['quoted decimal commas', clean.replace(/(\d+)\.(\d+)/g, '"$1,$2"')],
+  ['tabs', clean.replace(/,/g, '\t')],
+  ['bars and padding', clean.replace(/,/g, ' | ')],
+  ['other headings', clean.replace('name,lat,lon', ' Plot Name ,LATITUDE (°N),Long.')],
+  ['other column order', clean.replace(/^(.*),(.*),(.*)$/gm, '$3,$1,$2')],
+  ['X and Y', clean.replace('lat,lon', 'Y,X')],
+  ['title rows and blank rows', `Village survey, 2026\n,,\n\n${clean.replace(/\n/g, '\n,,\n\n')}`],
+  ['a repeated heading', csv(...A, 'name,lat,lon', ...B)],
+  [
+    'a name on the first row only',
+    csv(...[A, B].flatMap((rows) => rows.map((row, i) => (i ? row.replace(/^[^,]*/, '') : row)))),
+  ],
+  ['a name in mixed case', csv(...A, ...B.slice(0, 3), B[3].toLowerCase())],
+  ['interleaved fields', csv(...A.flatMap((row, i) => [row, B[i]]))],
+  ['degree signs and hemispheres', clean.replace(/,([\d.]+),([\d.]+)/g, ',$1° N,E $2')],
+  ['Devanagari digits', clean.replace(/\d/g, (digit) => '०१२३४५६७८९'[Number(digit)])],
+  ['a type column of crops', clean.replace(/\n/g, ',wheat\n').replace('wheat', 'type')],
+])('reads %s', async (_, text) => {
+  const report = await read(text);
+  expect([sizes(report).flat(), report.skipped, report.points]).toEqual([BOTH, [], 0]);
+});
+
+test('two rows are a line, and one is a lone point', async () => {
+  const report = await read(csv(...rowsOf('Road', [at(0, 0), at(30, 40)]), 'Well,20,74'));
+  expect([sizes(report), report.points]).toEqual([[['Road', 50]], 1]);
+});
+
+test('a column of point numbers undoes a sort', async () => {
+  const report = await read(['name,lat,lon,point', ...[2, 0, 1, 3].map((i) => `${A[i]},${i}`)].join('\n'));
+  expect(sizes(report)).toEqual([['खेत', 10_000]]);
+});
+
+test.each([
+  ['notNumber', 'खेत,n/a,74'],
+  ['notNumber', 'खेत,,74'],
+  ['notNumber', 'खेत,20 E,74'],
+  ['notDegrees', 'खेत,200,74'],
+  ['badRow', 'खेत,20'],
+  ['badRow', 'खेत,20,0009,74,001'],
+  ['badRow', `"${A[2]}`],
+  ['strayRow', A[2].replace('खेत', 'खत')],
+  ['strayRow', A[2].replace(',', ' ')],
+])('a bad row costs its whole field and no other: %s %s', async (reason, row) => {
+  const report = await read(csv(A[0], A[1], row, A[3], ...B.map((good) => good.replace('B', '"B"'))));
+  expect([sizes(report), skips(report), report.points]).toEqual([[['B', 2500]], [[4, reason]], 0]);
+});
+
+describe('a WKT column', () => {
+  const ring = (sideM: number, fromM = 0) => `(${closed(square(sideM, fromM)).map((pair) => pair.join(' '))})`;
+
+  test('is read in any case, with an SRID, heights, holes and several parts', async () => {
+    const report = await read(
+      [
+        'geometry,Name',
+        `"polygon (${ring(100)},${ring(10, 10)})",A`,
+        `"SRID=4326;MULTIPOLYGON((${ring(100)}),\n(${ring(50, 200)}))",B`,
+        `"POLYGON Z (${ring(100).replace(/[,)]/g, ' 600$&')})",C`,
+        `"POLYGON (${ring(100).replace(' ', ' x')})",D`,
+        '"SRID=24379;LINESTRING (1 2, 3 4)",E',
+        'POINT (74 20),F',
+      ].join('\n'),
+    );
+    expect(sizes(report).flat()).toEqual(['A', 9900, 'B 1', 10_000, 'B 2', 2500, 'C', 10_000]);
+    expect([skips(report).flat(), report.points]).toEqual([[5, 'damaged', 6, 'unknownGrid'], 1]);
+  });
+
+  test('may be long, and run over many lines', async () => {
+    const row = `"POLYGON (${ring(100).replace(/,/g, `,${' \n'.repeat(20_000)}`)})",A`;
+    expect(sizes(await read(`wkt,name\n${row}\n${row}`)).flat()).toEqual(['A', 10_000, 'A', 10_000]);
+  });
+});

@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { checkShape } from '@/core/geometry/validity';
+import { LIMITS } from '@/core/limits';
+import { FileError } from '../faults';
+import { readFile } from '../readFile';
+import { writeFile } from '../writeFile';
+import { bytesOf, collection, feature, kml, placemark, read, skips, square, textOf } from './fixtures';
+
+test.each([
+  ['empty', bytesOf(' \n')],
+  ['unknownFormat', bytesOf('<gpx><trk/></gpx>')],
+  ['unknownFormat', bytesOf('{"daily":{}}')],
+  ['noColumns', bytesOf('name,owner\nA,Ram')],
+  ['notText', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
+  ['tooLarge', new Uint8Array(LIMITS.maxImportBytes + 1)],
+])('refuses a file whole: %s %#', async (fault, bytes) => {
+  await expect(readFile(bytes, 'a.kml')).rejects.toMatchObject({ fault });
+});
+
+test.each([
+  ['KML', (count: number) => kml(placemark('A', '<Point/>').repeat(count))],
+  ['GeoJSON', (count: number) => collection(Array(count).fill(feature({}, { type: 'Point' })))],
+  ['CSV', (count: number) => `name,lat,lon\n${Array.from({ length: count }, (_, i) => `${i},20,74\n`).join('')}`],
+])('%s is read up to the limit on features, and refused past it', async (_, file) => {
+  expect((await read(file(LIMITS.maxImportFeatures))).points).toBe(LIMITS.maxImportFeatures);
+  await expect(read(file(LIMITS.maxImportFeatures + 1))).rejects.toMatchObject({ fault: 'tooManyFeatures' });
+});
+
+test('a shape past the limit on points is left out', async () => {
+  const line = `<LineString><coordinates>${'74,20 74,21 '.repeat(LIMITS.maxPoints)}</coordinates></LineString>`;
+  expect(skips(await read(kml(placemark('A', line))))).toEqual([[1, 'tooManyPoints']]);
+});
+
+describe('on a slow phone', () => {
+  const bytes = bytesOf(kml(placemark('A').repeat(20)));
+  beforeEach(() => {
+    let now = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => (now += 20));
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reading reports rising progress and lets timers run', async () => {
+    const progress: number[] = [];
+    const timer = jest.fn();
+    setTimeout(timer, 0);
+    await readFile(bytes, 'a.kml', { onProgress: (fraction) => progress.push(fraction) });
+    expect(timer).toHaveBeenCalled();
+    expect(progress).toEqual([...progress].sort());
+    expect(progress.at(-1)).toBeGreaterThan(0.8);
+  });
+
+  test('reading stops when it is cancelled', async () => {
+    const controller = new AbortController();
+    const watcher = { signal: controller.signal, onProgress: () => controller.abort() };
+    await expect(readFile(bytes, 'a.kml', watcher)).rejects.toThrow('Cancelled');
+  });
+});
+
+test.each(['kml', 'geojson', 'csv'] as const)('mangled %s gives valid shapes or a named refusal', async (format) => {
+  const shape = { type: 'polygon' as const, vertices: square(100), holes: [square(10, 10)] };
+  const text = textOf(
+    await writeFile(
+      ['A', 'B'].map((name) => ({ name, notes: 'a\n"b"', shape })),
+      format,
+    ),
+  );
+  const insertion = fc.constantFrom('', '"', '<', '>', '{', '}', '[', ',', '\n', '<!--', '<script>', '\\', '-', ' a="');
+  const edits = fc.array(fc.tuple(fc.nat(text.length), fc.nat(12), insertion), { minLength: 1, maxLength: 4 });
+  await fc.assert(
+    fc.asyncProperty(edits, async (list) => {
+      const mangled = list.reduce((all, [at, cut, added]) => all.slice(0, at) + added + all.slice(at + cut), text);
+      await read(mangled).then(
+        ({ fields }) => expect(fields.filter((field) => !field.name || !checkShape(field.shape).ok)).toEqual([]),
+        (error) => expect(error).toBeInstanceOf(FileError),
+      );
+    }),
+    { seed: 4, numRuns: 1000 },
+  );
+});

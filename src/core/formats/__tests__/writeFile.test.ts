@@ -1,0 +1,109 @@
+import { kml as kmlToGeoJson } from '@tmcw/togeojson';
+import { DOMParser } from '@xmldom/xmldom';
+import fc from 'fast-check';
+import JSZip from 'jszip';
+import Papa from 'papaparse';
+import { SaxesParser } from 'saxes';
+import { measureShape } from '@/core/geometry/shape';
+import type { Shape } from '@/core/geometry/types';
+import { LIMITS } from '@/core/limits';
+import { readFile } from '../readFile';
+import { FILE_FORMATS } from '../types';
+import { safeFileName, writeFile } from '../writeFile';
+import { at, square, textOf } from './fixtures';
+
+const holed: Shape = { type: 'polygon', vertices: square(100).reverse(), holes: [square(20, 10), square(10, 50)] };
+const loop: Shape = { type: 'line', vertices: [...square(100), at(0, 0)] };
+const AWKWARD = ['=SUM(A1)', "'=1", '-5', '@a;=b', '<b>]]>', '../x', '&amp; "q", \\', 'lat', 'नदी 🌾', "'", '007'];
+
+describe.each(FILE_FORMATS)('a round trip in %s', (format) => {
+  const roundTrip = async (fields: Parameters<typeof writeFile>[0]) => readFile(await writeFile(fields, format), 'a');
+
+  test('keeps holes, lines, and fields that share a name', async () => {
+    const shapes = [holed, loop, holed];
+    const report = await roundTrip(shapes.map((shape) => ({ name: 'A', notes: '', shape })));
+    expect(report).toMatchObject({ skipped: [], changed: [], points: 0 });
+    expect(report.fields.map(({ shape }) => [shape.type, measureShape(shape)])).toMatchObject([
+      ['polygon', { areaM2: expect.closeTo(9500, 0) }],
+      ['line', { lengthM: expect.closeTo(400, 1) }],
+      ['polygon', { areaM2: expect.closeTo(9500, 0) }],
+    ]);
+  });
+
+  test('keeps names and notes as typed', async () => {
+    const words = fc.array(fc.oneof(fc.constantFrom(...AWKWARD), fc.string({ maxLength: 8 })), { maxLength: 4 });
+    const name = words.map((list) => list.join(' ').trim()).filter(Boolean);
+    const notes = fc
+      .tuple(words, fc.constantFrom('\n', '\r\n', '\n\n', '\t'))
+      .map(([list, gap]) => list.join(gap).trim());
+    const examples = AWKWARD.map((text): [string, string] => [text, text]);
+    await fc.assert(
+      fc.asyncProperty(name, notes, async (name, notes) => {
+        expect((await roundTrip([{ name, notes, shape: holed }])).fields).toMatchObject([{ name, notes }]);
+      }),
+      { seed: 4, numRuns: 200, examples },
+    );
+  });
+});
+
+describe('other parsers', () => {
+  const fields = [
+    { name: '<b>]]>', notes: '<script>\n\x01&', shape: holed },
+    { name: '=SUM(A1)', notes: '+1', shape: loop },
+  ];
+  const shoelace = (ring: number[][]) =>
+    ring.slice(1).reduce((sum, [x, y], i) => sum + ring[i][0] * y - x * ring[i][1], 0);
+
+  test('GeoJSON has closed rings wound as RFC 7946 asks, and no crs', async () => {
+    const json = JSON.parse(textOf(await writeFile(fields, 'geojson')));
+    const rings: number[][][] = json.features[0].geometry.coordinates;
+    expect(Object.keys(json)).toEqual(['type', 'features']);
+    expect(rings.map((ring) => Math.sign(shoelace(ring)))).toEqual([1, -1, -1]);
+    expect(rings.map((ring) => ring.at(-1))).toEqual(rings.map((ring) => ring[0]));
+    expect(json.features[1].geometry.coordinates[0]).toEqual([74, 20]);
+  });
+
+  test('KML is well formed, and togeojson finds the same shapes with notes as inert HTML', async () => {
+    const text = textOf(await writeFile(fields, 'kml'));
+    new SaxesParser({ xmlns: true }).write(text).close();
+    const { features } = kmlToGeoJson(new DOMParser().parseFromString(text, 'text/xml'));
+    const expected = JSON.parse(textOf(await writeFile(fields, 'geojson'))).features;
+    expect(features.map(({ geometry }) => geometry)).toEqual(expected.map((one: { geometry: object }) => one.geometry));
+    expect(features[0].properties).toMatchObject({ name: '<b>]]>', description: '&lt;script&gt;<br/> &amp;' });
+  });
+
+  test('CSV has a row to a vertex and no cell that is a formula', async () => {
+    const { data, errors } = Papa.parse(textOf(await writeFile(fields, 'csv')), { header: true, skipEmptyLines: true });
+    expect([errors, data.length]).toEqual([[], 12 + 5]);
+    expect(data[12]).toMatchObject({ name: "'=SUM(A1)", notes: "'+1", lat: '20', lon: '74', type: 'line' });
+  });
+
+  test('KMZ has doc.kml first, then the photos that it shows', async () => {
+    const photo = Uint8Array.of(0xff, 0xd8, 7);
+    const zip = await JSZip.loadAsync(
+      await writeFile([fields[0], { ...fields[1], photos: [async () => photo] }], 'kmz'),
+    );
+    expect(Object.keys(zip.files)).toEqual(['doc.kml', 'files/2-1.jpg']);
+    expect(await zip.files['files/2-1.jpg'].async('uint8array')).toEqual(photo);
+    expect(await zip.files['doc.kml'].async('string')).toContain('img src=&quot;files/2-1.jpg');
+  });
+});
+
+test('a KMZ too large to import again is refused before more photos are loaded', async () => {
+  const load = jest.fn(async () => new Uint8Array(LIMITS.maxImportBytes / 2));
+  const field = { name: 'A', notes: '', shape: holed, photos: [load, load, load] };
+  await expect(writeFile([field], 'kmz')).rejects.toMatchObject({ fault: 'tooLarge' });
+  expect(load).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  ['../x', 'x.kml'],
+  ['Survey 112/3', 'Survey 112_3.kml'],
+  ['<b>]]>', 'b_.kml'],
+  ['नदी वाला खेत', 'नदी वाला खेत.kml'],
+  ['...', 'field.kml'],
+  ['CON', 'CON_.kml'],
+  ['a\u202efdp', 'a_fdp.kml'],
+])('the field %s is saved as %s', (name, fileName) => {
+  expect(safeFileName(name, 'kml')).toBe(fileName);
+});

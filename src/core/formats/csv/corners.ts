@@ -1,0 +1,128 @@
+import type { LatLon } from '@/core/geometry/types';
+import { checkFeatureCount, checkPointCount, faultyPart, PartError, readPart } from '../faults';
+import { degrees } from '../positions';
+import type { FaultyPart, Part, Properties, SourceFeature } from '../types';
+import { readDegrees } from './cells';
+import type { Columns } from './header';
+import type { Row } from './rows';
+
+interface Corner {
+  position: LatLon;
+  ring: string;
+  order: number;
+}
+
+interface Group {
+  /** The first row, or the first at fault. */
+  rowNumber: number;
+  rowCount: number;
+  properties: Properties;
+  type: string;
+  corners: Corner[];
+  fault?: FaultyPart;
+  /** The field whose rows come just before and just after this one's first row. */
+  host?: Group;
+  /** Its first row has a name and a position of its own, or too few cells to tell. */
+  mayBeStray: boolean;
+}
+
+/** Sorts by the file's own numbering where it has one, which undoes a spreadsheet's sort. */
+function inOrder(corners: Corner[]): LatLon[] {
+  const numbered = new Set(corners.map(({ order }) => order).filter(Number.isFinite)).size === corners.length;
+  return (numbered ? corners.sort((a, b) => a.order - b.order) : corners).map(({ position }) => position);
+}
+
+function toPart({ fault, type, corners }: Group): Part {
+  if (fault) return fault;
+  const isArea = type === 'polygon' || type === 'circle' || (type !== 'line' && corners.length > 2);
+  if (!isArea)
+    return corners.length > 1 || type === 'line' ? { type: 'line', vertices: inOrder(corners) } : { type: 'point' };
+  const rings = new Map<string, Corner[]>();
+  for (const corner of corners) {
+    const ring = rings.get(corner.ring);
+    if (ring) ring.push(corner);
+    else rings.set(corner.ring, [corner]);
+  }
+  const [vertices, ...holes] = [...rings].sort(([a], [b]) => Number(a) - Number(b)).map(([, ring]) => inOrder(ring));
+  return { type: 'polygon', vertices, holes };
+}
+
+/** Gathers a file's rows, one to a corner, into fields. */
+export class CornerGroups {
+  private readonly groups = new Map<string, Group>();
+  private previous?: Group;
+  private beforePrevious?: Group;
+
+  constructor(
+    private readonly columns: Columns,
+    private readonly propertiesOf: (row: Row) => Properties,
+  ) {}
+
+  add(row: Row): void {
+    const { cells } = row;
+    const { name, fieldNumber, lat, lon } = this.columns;
+    const label = `${cells[fieldNumber]?.trim() ?? ''}\n${cells[name]?.trim() ?? ''}`;
+    const unnamed = label === '\n';
+    if (unnamed && !cells[lat]?.trim() && !cells[lon]?.trim()) return;
+    // People often write a name on its field's first row only.
+    const group = (unnamed && this.previous) || this.groupFor(label, row);
+    if (this.previous?.rowCount === 1 && group !== this.previous && group === this.beforePrevious) {
+      this.previous.host = group;
+    }
+    this.beforePrevious = this.previous;
+    this.previous = group;
+    group.rowCount++;
+    if (group.fault) return;
+
+    const corner = readPart(() => this.readCorner(row, group));
+    if ('position' in corner) {
+      group.corners.push(corner);
+    } else {
+      group.fault = corner;
+      group.rowNumber = row.number;
+      group.mayBeStray = cells.length <= Math.max(lat, lon);
+    }
+  }
+
+  /** A field with a doubtful row is left out whole: without that corner its area would be wrong. */
+  features(): SourceFeature[] {
+    const kept: Group[] = [];
+    for (const group of this.groups.values()) {
+      const { host, rowCount, mayBeStray, rowNumber } = group;
+      if (!host || rowCount > 1 || !mayBeStray) kept.push(group);
+      else if (!host.fault) Object.assign(host, { fault: faultyPart('strayRow'), rowNumber });
+    }
+    return kept.map((group) => ({
+      place: { unit: 'row', number: group.rowNumber },
+      properties: group.properties,
+      parts: [toPart(group)],
+    }));
+  }
+
+  private groupFor(label: string, row: Row): Group {
+    const known = this.groups.get(label) ?? this.groups.get((label = label.toLowerCase().replace(/[ \u00a0]+/g, ' ')));
+    if (known) return known;
+    const group: Group = {
+      rowNumber: row.number,
+      rowCount: 0,
+      properties: this.propertiesOf(row),
+      type: row.cells[this.columns.type]?.trim().toLowerCase() ?? '',
+      corners: [],
+      mayBeStray: true,
+    };
+    this.groups.set(label, group);
+    checkFeatureCount(this.groups.size);
+    return group;
+  }
+
+  private readCorner({ cells, damaged }: Row, group: Group): Corner {
+    const { lat, lon, ring, order } = this.columns;
+    if (damaged || cells.length <= Math.max(lat, lon)) throw new PartError('badRow');
+    checkPointCount(group.corners.length);
+    return {
+      position: degrees(readDegrees(cells[lon], 'EW'), readDegrees(cells[lat], 'NS')),
+      ring: cells[ring]?.trim() || '0',
+      order: Number(cells[order]?.trim() || NaN),
+    };
+  }
+}

@@ -1,0 +1,34 @@
+import Papa from 'papaparse';
+import { CIRCLE_PROPERTIES } from '../circle';
+import { formatDegrees, shapePaths, shapeProperties } from '../exported';
+import type { FileField } from '../types';
+import { guardText } from './cells';
+
+/** Without it, Excel reads UTF-8 in the computer's own code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+const FIGURES = ['area_m2', 'perimeter_m', 'length_m', ...CIRCLE_PROPERTIES];
+const HEADER = ['name', 'lat', 'lon', 'type', 'field_no', 'ring', 'point', ...FIGURES, 'notes'];
+
+function textCell(text: string): string {
+  // Quoted also for the separators of other locales, where a split could start a cell with `=`.
+  return Papa.unparse([[guardText(text)]], { quotes: /[;\t]/.test(text) });
+}
+
+/** A row to a vertex. Figures and notes are on a field's first row only, so that a column's sum is right. */
+function rows({ name, notes, shape }: FileField, fieldNumber: number): string[] {
+  const properties = shapeProperties(shape);
+  const nameCell = textCell(name);
+  const details = [...FIGURES.map((key) => properties[key] ?? ''), textCell(notes)].join(',');
+  const blanks = ','.repeat(FIGURES.length);
+  return shapePaths(shape).flatMap((path, ring) =>
+    path.map(({ lat, lon }, index) => {
+      const corner = `${formatDegrees(lat)},${formatDegrees(lon)},${shape.type},${fieldNumber},${ring},${index + 1}`;
+      return `${nameCell},${corner},${ring + index === 0 ? details : blanks}\r\n`;
+    }),
+  );
+}
+
+export function* writeCsv(fields: readonly FileField[]): Generator<string, void> {
+  yield `${BYTE_ORDER_MARK}${HEADER.join(',')}\r\n`;
+  for (const [index, field] of fields.entries()) yield rows(field, index + 1).join('');
+}

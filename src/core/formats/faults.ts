@@ -1,0 +1,54 @@
+import { LIMITS } from '../limits';
+import type { FaultyPart, FeatureFault, FileFault, Place, SourceFeature } from './types';
+
+const DETAIL_LENGTH = 60;
+
+/** Refuses a whole file. */
+export class FileError extends Error {
+  constructor(
+    readonly fault: FileFault,
+    readonly detail?: string,
+  ) {
+    super(detail ? `${fault}: ${detail}` : fault);
+  }
+}
+
+/** Abandons one part of a feature. `readPart` turns it into a value. */
+export class PartError extends Error {
+  constructor(
+    readonly fault: FeatureFault,
+    readonly detail?: string,
+  ) {
+    super(fault);
+  }
+}
+
+export function faultyPart(fault: FeatureFault, detail?: string): FaultyPart {
+  return { type: 'fault', fault, detail: detail?.slice(0, DETAIL_LENGTH) };
+}
+
+export function faultyFeature(place: Place, fault: FeatureFault): SourceFeature {
+  return { place, properties: new Map(), parts: [faultyPart(fault)] };
+}
+
+/** Confines a fault to the part being read, whether ours or a parser's. */
+export function readPart<Value>(read: () => Value): Value | FaultyPart {
+  try {
+    return read();
+  } catch (error) {
+    return error instanceof PartError ? faultyPart(error.fault, error.detail) : faultyPart('damaged');
+  }
+}
+
+export function checkByteCount(bytes: number): void {
+  if (bytes > LIMITS.maxImportBytes) throw new FileError('tooLarge');
+}
+
+export function checkFeatureCount(features: number): void {
+  if (features > LIMITS.maxImportFeatures) throw new FileError('tooManyFeatures');
+}
+
+export function checkPointCount(points: number): void {
+  // A closed ring repeats one point.
+  if (points > LIMITS.maxPoints + 1) throw new PartError('tooManyPoints');
+}

@@ -1,0 +1,72 @@
+import { checkFeatureCount, faultyFeature, FileError, readPart } from '../faults';
+import { degrees, gridNamed, type Grid } from '../positions';
+import { toProperties } from '../properties';
+import type { FeatureReader, Place, SourceFeature } from '../types';
+import { crsName, member, readParts } from './geometry';
+
+const GEOJSON_TYPE = /"type"\s*:\s*"(Feature|(Multi)?(Point|LineString|Polygon)|(Feature|Geometry)Collection)"/i;
+
+interface Outline {
+  features: { start: number; end: number }[];
+  /** The JSON of the top level's `crs` member. */
+  crs?: string;
+  cutShort: boolean;
+}
+
+/**
+ * Finds the features by their braces, without parsing them. They are the objects under `features`,
+ * or else each outermost object, which covers a bare Feature or geometry, an array, and one a line.
+ */
+function* findFeatures(text: string): Generator<number, Outline> {
+  const tokens = /"([^"\\\n]*(?:\\.[^"\\\n]*)*)"(\s*:)?|[{}]/g;
+  const outline: Outline = { features: [], cutShort: false };
+  const starts: number[] = [];
+  let key = '';
+  let isCollection = false;
+  for (let token = tokens.exec(text); token; token = tokens.exec(text)) {
+    if (token[0] === '{') {
+      starts.push(token.index);
+    } else if (token[0] === '}') {
+      const span = { start: starts.pop() ?? -1, end: tokens.lastIndex };
+      if (span.start < 0 || starts.length > 1) continue;
+      if (starts.length ? key === 'features' : !isCollection) outline.features.push(span);
+      if (starts.length && key === 'crs') outline.crs = text.slice(span.start, span.end);
+      if (!starts.length) [key, isCollection] = ['', false];
+      checkFeatureCount(outline.features.length);
+      yield 0;
+    } else if (starts.length === 1) {
+      if (token[2]) key = token[1];
+      else if (key === 'crs') outline.crs = token[0];
+      isCollection ||= key === 'features';
+    }
+  }
+  return { ...outline, cutShort: starts.length > 0 };
+}
+
+function fileGrid(crs: string | undefined): Grid {
+  if (!crs) return degrees;
+  const name = readPart(() => crsName(JSON.parse(crs)));
+  const grid = typeof name === 'string' ? gridNamed(name) : undefined;
+  if (!grid) throw new FileError('unknownGrid', typeof name === 'string' ? name : crs);
+  return grid;
+}
+
+function readFeature(json: string, place: Place, grid: Grid): SourceFeature {
+  const feature = readPart(() => {
+    const object: unknown = JSON.parse(json);
+    const properties = toProperties(Object.entries(member(object, 'properties') ?? {}));
+    return { place, properties, parts: readParts(object, grid) };
+  });
+  return 'fault' in feature ? faultyFeature(place, feature.fault) : feature;
+}
+
+export function* readGeoJson(text: string): FeatureReader {
+  if (!GEOJSON_TYPE.test(text)) throw new FileError('unknownFormat');
+  const { features, crs, cutShort } = yield* findFeatures(text);
+  const grid = fileGrid(crs);
+  for (const [index, { start, end }] of features.entries()) {
+    yield index / features.length;
+    yield readFeature(text.slice(start, end), { unit: 'feature', number: index + 1 }, grid);
+  }
+  if (cutShort) yield faultyFeature({ unit: 'feature', number: features.length + 1 }, 'cutShort');
+}

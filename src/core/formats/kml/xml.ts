@@ -1,0 +1,51 @@
+import { parse, type TNode } from 'txml/txml';
+
+export type XmlElement = TNode;
+
+/** txml loops for ever on a `script` or `style` element that is never closed. This makes it throw instead. */
+const BACKSTOP = '</script></style></>';
+
+export function parseElement(xml: string): XmlElement {
+  const options = { parseNode: true, decodeEntities: true, keepWhitespace: true };
+  return parse(xml + BACKSTOP, options) as unknown as XmlElement;
+}
+
+export function localName({ tagName }: XmlElement): string {
+  return tagName.slice(tagName.indexOf(':') + 1);
+}
+
+export function childElements(parent: XmlElement): XmlElement[] {
+  return parent.children.filter((child) => typeof child !== 'string');
+}
+
+/** The outermost elements below `parent` that have this name, whatever their prefix. */
+export function findAll(parent: XmlElement, name: string, found: XmlElement[] = []): XmlElement[] {
+  for (const child of parent.children) {
+    if (typeof child === 'string') continue;
+    if (localName(child) === name) found.push(child);
+    else findAll(child, name, found);
+  }
+  return found;
+}
+
+export function textOf(element: XmlElement): string {
+  let text = '';
+  for (const child of element.children) text += typeof child === 'string' ? child : textOf(child);
+  return text;
+}
+
+/** The words of a KML description, which may be HTML. */
+export function htmlToText(html: string): string {
+  if (!/[<&]/.test(html)) return html.trim();
+  const words = html
+    .replace(/<(head|script|style)\b[^]*?(<\/\1>|$)|<!--[^]*?(-->|$)/gi, '')
+    .replace(/<(br|\/p|\/div|\/tr|\/li|\/h\d)\b[^<>]*>/gi, '\n')
+    .replace(/<\/t[dh]>|&nbsp;/gi, ' ')
+    .replace(/<\/?[a-z][^<>]*>/gi, '')
+    .replace(/</g, '&lt;');
+  return textOf(parseElement(`<text>${words}</text>`))
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join('\n');
+}

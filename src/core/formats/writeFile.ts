@@ -1,0 +1,67 @@
+import JSZip from 'jszip';
+import { writeCsv } from './csv/write';
+import { checkByteCount } from './faults';
+import { writeGeoJson } from './geojson/write';
+import { writeKml } from './kml/write';
+import { Pacer, type Watcher } from './pacer';
+import { shorten } from './report';
+import type { FileField, FileFormat } from './types';
+
+const WRITERS = { kml: writeKml, geojson: writeGeoJson, csv: writeCsv };
+const FILE_NAME_LENGTH = 60;
+
+export interface FieldToWrite extends FileField {
+  /** Loaders of the field's JPEG photos, which only a KMZ calls. */
+  photos?: (() => Promise<Uint8Array>)[];
+}
+
+async function encode(pieces: Iterable<string>, count: number, pacer: Pacer): Promise<Uint8Array<ArrayBuffer>> {
+  const encoder = new TextEncoder();
+  const chunks: Uint8Array[] = [];
+  for (const piece of pieces) {
+    chunks.push(encoder.encode(piece));
+    if (pacer.due) await pacer.rest(Math.min(1, chunks.length / count));
+  }
+  const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
+  let filled = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  }
+  return bytes;
+}
+
+/** A KMZ is built in memory, so it keeps to the size that an import accepts. */
+async function writeKmz(fields: readonly FieldToWrite[], pacer: Pacer): Promise<Uint8Array<ArrayBuffer>> {
+  const paths = fields.map(({ photos = [] }, field) => photos.map((_, photo) => `files/${field + 1}-${photo + 1}.jpg`));
+  const kml = await encode(writeKml(fields, paths), fields.length, pacer);
+  // Viewers open the first KML entry.
+  const zip = new JSZip().file('doc.kml', kml, { compression: 'DEFLATE' });
+  let size = kml.length;
+  checkByteCount(size);
+  for (const [field, { photos = [] }] of fields.entries()) {
+    for (const [photo, load] of photos.entries()) {
+      const bytes = await load();
+      checkByteCount((size += bytes.length));
+      zip.file(paths[field][photo], bytes, { createFolders: false });
+    }
+  }
+  return (await zip.generateAsync({ type: 'uint8array' })) as Uint8Array<ArrayBuffer>;
+}
+
+export function writeFile(
+  fields: readonly FieldToWrite[],
+  format: FileFormat,
+  watcher: Watcher = {},
+): Promise<Uint8Array<ArrayBuffer>> {
+  const pacer = new Pacer(watcher);
+  return format === 'kmz' ? writeKmz(fields, pacer) : encode(WRITERS[format](fields), fields.length, pacer);
+}
+
+/** A name that is one plain file on Android, iOS and Windows, in any script. */
+export function safeFileName(title: string, extension: string): string {
+  // eslint-disable-next-line no-control-regex -- Control and direction characters disguise a name.
+  const plain = title.replace(/[\x00-\x1f\x7f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#^`[\]{}]+/g, '_');
+  const stem = shorten(plain.replace(/^[\s.\-_]+/, ''), FILE_NAME_LENGTH).replace(/[\s.]+$/, '') || 'field';
+  return `${stem.replace(/^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$1_')}.${extension}`;
+}
