@@ -1,15 +1,15 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createInstance, type TFunction } from 'i18next';
 import { checkByteCount, FileError } from '@/core/formats/faults';
 import { readFile } from '@/core/formats/readFile';
 import { FILE_FORMATS, type Change, type FeatureFault, type FileField, type Remark } from '@/core/formats/types';
 import { writeFile } from '@/core/formats/writeFile';
 import { measureShape } from '@/core/geometry/shape';
-import { files } from '@/i18n/en/files';
+import { i18n } from '@/i18n';
 import { describePlace, describeReason } from '@/services/files/messages';
 
+const { t } = i18n;
 const USAGE = `Usage: npm run -s measure -- FILE [--to ${FILE_FORMATS.join('|')} --out PATH]`;
 
 function describeField({ name, notes, shape }: FileField): object {
@@ -17,7 +17,7 @@ function describeField({ name, notes, shape }: FileField): object {
   return { name, geometryType: shape.type, ...measureShape(shape), ...circle, notes: notes || undefined };
 }
 
-async function run(t: TFunction): Promise<void> {
+async function run(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { to: { type: 'string' }, out: { type: 'string' } },
@@ -39,18 +39,8 @@ async function run(t: TFunction): Promise<void> {
   console.log(JSON.stringify({ ...result, changed: changed.map(describe) }, null, 2));
 }
 
-async function main(): Promise<void> {
-  const t = await createInstance().init({
-    lng: 'en',
-    resources: { en: { translation: files } },
-    keySeparator: false,
-    interpolation: { escapeValue: false },
-  });
-  await run(t).catch((error: Error) => {
-    const cause = error instanceof FileError && describeReason(t, error.fault, error.detail);
-    console.error(cause ? `${t('import.unreadable')}: ${cause}` : error.message);
-    process.exitCode = 1;
-  });
-}
-
-void main();
+run().catch((error: Error) => {
+  const cause = error instanceof FileError && describeReason(t, error.fault, error.detail);
+  console.error(cause ? `${t('import.unreadable')}: ${cause}` : error.message);
+  process.exitCode = 1;
+});

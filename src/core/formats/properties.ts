@@ -18,8 +18,14 @@ export function findNameKey(keys: string[]): string | undefined {
   );
 }
 
+/** On one line, without the control characters that pad some exports. */
+export function plainName(text: string): string {
+  // eslint-disable-next-line no-control-regex -- They are what it removes.
+  return text.replace(/[\x00-\x1f]+/g, ' ').trim();
+}
+
 export function nameOf(properties: Properties): string {
-  return (properties.get(findNameKey([...properties.keys()]) ?? 'name') ?? '').replace(/\s*[\r\n]\s*/g, ' ').trim();
+  return plainName(properties.get(findNameKey([...properties.keys()]) ?? 'name') ?? '');
 }
 
 export function notesOf(properties: Properties): string {

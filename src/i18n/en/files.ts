@@ -1,6 +1,5 @@
 export const files = {
-  'import.title': 'Import',
-  'import.intro': 'Bring in fields from a KML, KMZ, GeoJSON or CSV file of up to {{mb}} MB.',
+  'import.intro': 'Each area or line in the file becomes a field. The file can be up to {{mb}} MB.',
   'import.choose': 'Choose a file',
   'import.reading': 'Reading the file…',
   'import.saving': 'Saving the fields…',
@@ -10,6 +9,7 @@ export const files = {
   'import.points': 'Single points left out: {{n}}',
   'import.none': 'This file has no areas or lines.',
   'import.unreadable': 'Could not read file',
+  'import.partlyRead': 'Could not read file in full. Some of it is damaged.',
   'import.notSaved': 'Could not save the fields. Nothing was imported.',
   'import.viewFields': 'View fields',
   'import.more': 'More not shown: {{n}}',
@@ -34,4 +34,27 @@ export const files = {
   'file.strayRow': 'This row has a different name from the rows around it.',
   'file.sliverRemoved': 'A tiny loop was removed where the boundary crossed itself.',
   'file.textShortened': 'Its name or notes were too long and were shortened.',
+
+  'export.title': 'Export',
+  'export.allFields': 'All fields: {{n}}',
+  'export.none': 'No fields to export',
+  'export.working': 'Preparing the file…',
+  'export.about.pdf': 'A report to print or send',
+  'export.about.kml': 'For Google Earth',
+  'export.about.kmz': 'For Google Earth, with photos',
+  'export.about.geojson': 'For mapping software',
+  'export.about.csv': 'For spreadsheets',
+  'export.kmzTooLarge': 'A KMZ file holds up to {{mb}} MB. Choose KML, which has no photos.',
+  'export.pdfTooLarge': 'A PDF holds up to {{fields}} fields and {{points}} points. Export one field at a time.',
+
+  'pdf.corners': 'Points (latitude, longitude)',
+  'pdf.hole': 'Hole {{n}}, not counted in the area',
+  'pdf.grid': 'North is up. One grid square is {{distance}} wide.',
+
+  'offer.circle': 'Treat as circle',
+  'offer.circleHint': 'This shape is very close to a circle.',
+  'offer.areaChange': 'Change in area',
+  'offer.replace': 'The circle will replace the points of this shape. This cannot be undone.',
+  'offer.area': 'Measure as area',
+  'offer.areaHint': 'This line ends where it starts.',
 } as const;

@@ -1,5 +1,78 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { FileError } from '@/core/formats/faults';
+import { useImport, type ImportState } from '@/hooks/useImport';
+import type { ScreenProps } from '@/navigation/routes';
+import { describeReason, MAX_IMPORT_MB } from '@/services/files/messages';
+import { causeOf } from '@/store/notice';
+import { ImportSummary } from './ImportSummary';
+import { ProgressBar } from './ProgressBar';
 
-export function ImportScreen(): ReactNode {
-  return null;
+function Status({ state }: { state: ImportState }): ReactNode {
+  const { t } = useTranslation();
+  switch (state.status) {
+    case 'idle':
+      return (
+        <EmptyState icon="file-import" title={t('mode.import.about')} hint={t('import.intro', { mb: MAX_IMPORT_MB })} />
+      );
+    case 'working':
+      return (
+        <Card>
+          <Text tone="muted">{state.fileName}</Text>
+          <ProgressBar label={t(`import.${state.step}`)} fraction={state.fraction} />
+        </Card>
+      );
+    case 'failed': {
+      const { error, step, fileName } = state;
+      return (
+        <EmptyState
+          icon="exclamation-triangle"
+          title={t(step === 'reading' ? 'import.unreadable' : 'import.notSaved')}
+          hint={fileName}
+        >
+          <Text role="alert" centred>
+            {error instanceof FileError ? describeReason(t, error.fault, error.detail) : causeOf(error)}
+          </Text>
+        </EmptyState>
+      );
+    }
+    case 'done':
+      return <ImportSummary fileName={state.fileName} result={state.result} />;
+  }
+}
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
+  const { t } = useTranslation();
+  const { state, choose, cancel } = useImport();
+  const fieldIds = state.status === 'done' ? state.result.fieldIds : [];
+
+  function viewFields(): void {
+    if (fieldIds.length === 1) navigation.replace('FieldDetail', { fieldId: fieldIds[0] });
+    else navigation.popTo('Tabs', { screen: 'Fields' });
+  }
+
+  const footer =
+    state.status === 'working' ? (
+      <Button kind="secondary" label={t('common.cancel')} onPress={cancel} testID="import-cancel" />
+    ) : (
+      <>
+        {fieldIds.length > 0 && <Button label={t('import.viewFields')} onPress={viewFields} testID="import-view" />}
+        <Button
+          kind={fieldIds.length ? 'secondary' : 'primary'}
+          label={t('import.choose')}
+          onPress={choose}
+          testID="import-choose"
+        />
+      </>
+    );
+  return (
+    <Screen title={t('common.import')} footer={footer}>
+      <Status state={state} />
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Change, FeatureFault, FileFault, Place } from '@/core/formats/types';
 import { LIMITS } from '@/core/limits';
+import type { TextKey } from '@/i18n';
 
 export const MAX_IMPORT_MB = LIMITS.maxImportBytes / 2 ** 20;
 
@@ -9,5 +10,6 @@ export function describePlace(t: TFunction, { unit, number }: Place): string {
 }
 
 export function describeReason(t: TFunction, reason: FileFault | FeatureFault | Change, detail = ''): string {
-  return t([`file.${reason}`, `shape.${reason}`], { detail, mb: MAX_IMPORT_MB, features: LIMITS.maxImportFeatures });
+  const keys = [`file.${reason}`, `shape.${reason}`] as TextKey[];
+  return t(keys, { detail, mb: MAX_IMPORT_MB, features: LIMITS.maxImportFeatures });
 }

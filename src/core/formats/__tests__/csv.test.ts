@@ -62,6 +62,28 @@ test.each([
   expect([sizes(report), skips(report), report.points]).toEqual([[['B', 2500]], [[4, reason]], 0]);
 });
 
+describe('a lone row beside a field', () => {
+  const [first, ...rest] = rowsOf('Mango block 1', square(100));
+  const withFirstNamed = (name: string) => read(csv(first.replace('Mango block 1', name), ...rest));
+
+  test.each(['mango  block 1\0', 'Mango\u00a0block\u200b 1'])(
+    'joins it if the names look the same: %j',
+    async (name) => {
+      expect(sizes(await withFirstNamed(name)).map(([, areaM2]) => areaM2)).toEqual([10_000]);
+    },
+  );
+
+  test.each(['Mango blok 1', 'Mnago block 1', '*Mango block 1*'])('puts it in doubt if named %s', async (name) => {
+    const report = await withFirstNamed(name);
+    expect([report.fields, skips(report)]).toEqual([[], [[2, 'strayRow']]]);
+  });
+
+  test.each(['Well', 'Mango block 2', 'Mango block 12'])('is a point if named %s', async (name) => {
+    const report = await withFirstNamed(name);
+    expect([report.fields.length, report.points, report.skipped]).toEqual([1, 1, []]);
+  });
+});
+
 describe('a WKT column', () => {
   const ring = (sideM: number, fromM = 0) => `(${closed(square(sideM, fromM)).map((pair) => pair.join(' '))})`;
 

@@ -20,7 +20,7 @@ export function unguardText(cell: string): string {
 export function readDegrees(cell: string, hemispheres: 'NS' | 'EW'): number {
   const plain = Number(cell || NaN);
   if (cell.trim() && !Number.isNaN(plain)) return plain;
-  const text = toLatinDigits(cell)
+  const text = toLatinDigits(cell.normalize('NFKC'))
     .replace(/[\s°]|^'/g, '')
     .toUpperCase();
   const [, before, number, after] = /^([NSEW]?)([+-]?\d+(?:[.,]\d+)?(?:E[+-]?\d+)?)([NSEW]?)$/.exec(text) ?? [];

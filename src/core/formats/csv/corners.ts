@@ -4,6 +4,7 @@ import { degrees } from '../positions';
 import type { FaultyPart, Part, Properties, SourceFeature } from '../types';
 import { readDegrees } from './cells';
 import type { Columns } from './header';
+import { comparable, isSlipOf } from './names';
 import type { Row } from './rows';
 
 interface Corner {
@@ -13,6 +14,8 @@ interface Corner {
 }
 
 interface Group {
+  /** Its name, as names are compared. */
+  key: string;
   /** The first row, or the first at fault. */
   rowNumber: number;
   rowCount: number;
@@ -20,9 +23,10 @@ interface Group {
   type: string;
   corners: Corner[];
   fault?: FaultyPart;
-  /** The field whose rows come just before and just after this one's first row. */
-  host?: Group;
-  /** Its first row has a name and a position of its own, or too few cells to tell. */
+  /** The fields of the rows on either side of its first row. */
+  before?: Group;
+  after?: Group;
+  /** False when a full row is at fault, which is then plainly a field of its own. */
   mayBeStray: boolean;
 }
 
@@ -47,11 +51,18 @@ function toPart({ fault, type, corners }: Group): Part {
   return { type: 'polygon', vertices, holes };
 }
 
+/** The field that a lone row may be a corner of: the one around it, or one beside it with nearly its name. */
+function hostOf({ key, rowCount, mayBeStray, before, after }: Group): Group | undefined {
+  if (rowCount > 1 || !mayBeStray) return undefined;
+  if (before === after) return before;
+  return [before, after].find((other) => other && other.rowCount > 1 && isSlipOf(key, other.key));
+}
+
 /** Gathers a file's rows, one to a corner, into fields. */
 export class CornerGroups {
   private readonly groups = new Map<string, Group>();
   private previous?: Group;
-  private beforePrevious?: Group;
+  private previousLabel = '';
 
   constructor(
     private readonly columns: Columns,
@@ -61,16 +72,14 @@ export class CornerGroups {
   add(row: Row): void {
     const { cells } = row;
     const { name, fieldNumber, lat, lon } = this.columns;
-    const label = `${cells[fieldNumber]?.trim() ?? ''}\n${cells[name]?.trim() ?? ''}`;
-    const unnamed = label === '\n';
+    const label = `${cells[fieldNumber]?.trim() ?? ''}|${cells[name]?.trim() ?? ''}`;
+    const unnamed = label === '|';
     if (unnamed && !cells[lat]?.trim() && !cells[lon]?.trim()) return;
     // People often write a name on its field's first row only.
-    const group = (unnamed && this.previous) || this.groupFor(label, row);
-    if (this.previous?.rowCount === 1 && group !== this.previous && group === this.beforePrevious) {
-      this.previous.host = group;
-    }
-    this.beforePrevious = this.previous;
+    const group = ((unnamed || label === this.previousLabel) && this.previous) || this.groupFor(label, row);
+    if (this.previous) this.previous.after ??= group;
     this.previous = group;
+    this.previousLabel = label;
     group.rowCount++;
     if (group.fault) return;
 
@@ -88,9 +97,9 @@ export class CornerGroups {
   features(): SourceFeature[] {
     const kept: Group[] = [];
     for (const group of this.groups.values()) {
-      const { host, rowCount, mayBeStray, rowNumber } = group;
-      if (!host || rowCount > 1 || !mayBeStray) kept.push(group);
-      else if (!host.fault) Object.assign(host, { fault: faultyPart('strayRow'), rowNumber });
+      const host = hostOf(group);
+      if (!host) kept.push(group);
+      else if (!host.fault) Object.assign(host, { fault: faultyPart('strayRow'), rowNumber: group.rowNumber });
     }
     return kept.map((group) => ({
       place: { unit: 'row', number: group.rowNumber },
@@ -100,9 +109,12 @@ export class CornerGroups {
   }
 
   private groupFor(label: string, row: Row): Group {
-    const known = this.groups.get(label) ?? this.groups.get((label = label.toLowerCase().replace(/[ \u00a0]+/g, ' ')));
+    const key = comparable(label);
+    const known = this.groups.get(key);
     if (known) return known;
     const group: Group = {
+      key,
+      before: this.previous,
       rowNumber: row.number,
       rowCount: 0,
       properties: this.propertiesOf(row),
@@ -110,7 +122,7 @@ export class CornerGroups {
       corners: [],
       mayBeStray: true,
     };
-    this.groups.set(label, group);
+    this.groups.set(key, group);
     checkFeatureCount(this.groups.size);
     return group;
   }

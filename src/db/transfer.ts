@@ -1,0 +1,19 @@
+import { Pacer, type Watcher } from '@/core/formats/pacer';
+import type { FileField } from '@/core/formats/types';
+import type { Db } from './connection';
+import { insertFields } from './fields';
+
+/** Run it in a transaction: it rejects once `watcher` is cancelled, so that nothing is stored. */
+export async function insertImported(db: Db, fields: readonly FileField[], watcher: Watcher): Promise<string[]> {
+  const pacer = new Pacer(watcher);
+  const ids: string[] = [];
+  for (const field of fields) {
+    ids.push(...(await insertFields(db, [{ ...field, source: 'import' }])));
+    if (pacer.due || ids.length === fields.length) await pacer.rest(ids.length / fields.length);
+  }
+  return ids;
+}
+
+export async function countFields(db: Db): Promise<number> {
+  return (await db.getFirstAsync<{ count: number }>('SELECT COUNT(*) AS count FROM fields'))?.count ?? 0;
+}

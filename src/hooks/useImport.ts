@@ -1,0 +1,66 @@
+import { useEffect, useRef, useState } from 'react';
+import { readFile } from '@/core/formats/readFile';
+import type { ImportReport } from '@/core/formats/types';
+import { inTransaction } from '@/db/connection';
+import { insertImported } from '@/db/transfer';
+import { pickFile } from '@/services/files/pick';
+import type { PickedFile } from '@/services/files/types';
+import { showFailure } from '@/store/notice';
+import { refreshDbQueries } from './queries';
+
+type Step = 'reading' | 'saving';
+
+/** The fields themselves are left out: they are stored by now, and may be large. */
+export interface ImportResult extends Omit<ImportReport, 'fields'> {
+  fieldIds: string[];
+}
+
+export type ImportState =
+  | { status: 'idle' }
+  | { status: 'working'; fileName: string; step: Step; fraction: number }
+  | { status: 'failed'; fileName: string; step: Step; error: unknown }
+  | { status: 'done'; fileName: string; result: ImportResult };
+
+export interface Importer {
+  state: ImportState;
+  choose(): void;
+  cancel(): void;
+}
+
+/** Picks a file and stores all of its good fields or none. Leaving the screen cancels it. */
+export function useImport(): Importer {
+  const [state, setState] = useState<ImportState>({ status: 'idle' });
+  const running = useRef<AbortController>(null);
+  const picking = useRef(false);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function importFile({ name: fileName, read }: PickedFile): Promise<void> {
+    const { signal } = (running.current = new AbortController());
+    let step: Step = 'reading';
+    const watcher = {
+      signal,
+      onProgress: (fraction: number) => setState({ status: 'working', fileName, step, fraction }),
+    };
+    try {
+      watcher.onProgress(0);
+      const { fields, ...account } = await readFile(await read(), fileName, watcher);
+      step = 'saving';
+      const fieldIds = await inTransaction((db) => insertImported(db, fields, watcher));
+      setState({ status: 'done', fileName, result: { ...account, fieldIds } });
+      void refreshDbQueries();
+    } catch (error) {
+      setState(signal.aborted ? { status: 'idle' } : { status: 'failed', fileName, step, error });
+    }
+  }
+
+  function choose(): void {
+    // The phone's picker refuses a second request while one is open.
+    if (picking.current) return;
+    picking.current = true;
+    pickFile()
+      .finally(() => (picking.current = false))
+      .then((file) => file && importFile(file), showFailure);
+  }
+
+  return { state, choose, cancel: () => running.current?.abort() };
+}

@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import type { FileFormat } from '@/core/formats/types';
+import { safeFileName } from '@/core/formats/writeFile';
+import { FILE_TYPES, type ExportFormat } from './types';
+
+const A4_POINTS = { width: 595, height: 842 };
+/** iOS ignores the page's CSS margins. These are the same 14 mm, in points. */
+const IOS_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+const exportFolder = (): Directory => new Directory(Paths.cache, 'exports');
+
+/** An export outlives its share sheet, because the receiving app may read it later. */
+export function deleteExports(): void {
+  const folder = exportFolder();
+  if (folder.exists) folder.delete();
+}
+
+async function share(title: string, format: ExportFormat, fill: (file: File) => void | Promise<void>): Promise<void> {
+  const folder = exportFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, safeFileName(title, format));
+  if (file.exists) file.delete();
+  await fill(file);
+  const { mimeType, UTI } = FILE_TYPES[format];
+  await shareAsync(file.uri, { mimeType, UTI, dialogTitle: title });
+}
+
+export function shareFile(title: string, format: FileFormat, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+  return share(title, format, (file) => file.write(bytes));
+}
+
+export function sharePdf(title: string, html: string): Promise<void> {
+  return share(title, 'pdf', async (file) => {
+    const { uri } = await printToFileAsync({
+      html,
+      ...A4_POINTS,
+      ...(Platform.OS === 'ios' && { margins: IOS_MARGINS }),
+    });
+    await new File(uri).move(file);
+  });
+}

@@ -1,0 +1,18 @@
+import type { FileFormat } from '@/core/formats/types';
+
+export interface PickedFile {
+  name: string;
+  /** Call once. Refuses a file past the limit before loading it. */
+  read(): Promise<Uint8Array>;
+}
+
+export type ExportFormat = FileFormat | 'pdf';
+
+/** Android chooses the apps to offer by `mimeType`, and iOS by `UTI`. */
+export const FILE_TYPES: Record<ExportFormat, { label: string; mimeType: string; UTI: string }> = {
+  pdf: { label: 'PDF', mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+  kml: { label: 'KML', mimeType: 'application/vnd.google-earth.kml+xml', UTI: 'com.google.earth.kml' },
+  kmz: { label: 'KMZ', mimeType: 'application/vnd.google-earth.kmz', UTI: 'com.google.earth.kmz' },
+  geojson: { label: 'GeoJSON', mimeType: 'application/geo+json', UTI: 'public.geojson' },
+  csv: { label: 'CSV', mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+};
