@@ -10,6 +10,6 @@ export function describePlace(t: TFunction, { unit, number }: Place): string {
 }
 
 export function describeReason(t: TFunction, reason: FileFault | FeatureFault | Change, detail = ''): string {
-  const keys = [`file.${reason}`, `shape.${reason}`] as TextKey[];
+  const keys = [`file.${reason}`, `shape.${reason}`] as Extract<TextKey, `file.${string}`>[];
   return t(keys, { detail, mb: MAX_IMPORT_MB, features: LIMITS.maxImportFeatures });
 }
