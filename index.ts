@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
+import { registerWidget } from '@/services/widget/widget';
 import { App } from './App';
 
 registerRootComponent(App);
+registerWidget();

@@ -1,0 +1,17 @@
+import { fromLatLon } from 'utm';
+import type { LatLon } from './types';
+
+export interface UtmPosition {
+  /** The zone's number and latitude band, such as 43Q. */
+  zone: string;
+  eastingM: number;
+  northingM: number;
+}
+
+/** On WGS84. Null near the poles, which the grid does not cover. */
+export function utmPosition({ lat, lon }: LatLon): UtmPosition | null {
+  if (lat < -80 || lat > 84) return null;
+  // The library would put 180° in a zone 61.
+  const { zoneNum, zoneLetter, easting, northing } = fromLatLon(lat, lon === 180 ? -180 : lon);
+  return { zone: `${zoneNum}${zoneLetter}`, eastingM: easting, northingM: northing };
+}
