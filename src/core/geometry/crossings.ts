@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
-import { unwrapLon } from './box';
-import { foldPoints, meetingPoints } from './segment';
+import { boxAround, unwrapLon } from './box';
+import { foldPoints, meetingPoints, sideOf } from './segment';
 import type { LatLon } from './types';
 
 /** Consecutive edges lie close together, so they are indexed in runs, which keeps the index small. */
@@ -93,8 +93,24 @@ export function* ringMeetings(rings: readonly (readonly LatLon[])[]): Generator<
   }
 }
 
+/** Most fields go once round their middle without turning back. Such a ring is simple, and needs no index. */
+function circlesItsMiddle(ring: readonly LatLon[]): boolean {
+  const { west, south, east, north } = boxAround(ring);
+  const middle = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  let from = ring[ring.length - 1];
+  const way = sideOf(middle, from, ring[0]);
+  let laps = 0;
+  for (let i = 0; i < ring.length; i++) {
+    const to = ring[i];
+    if (sideOf(middle, from, to) * way <= 0) return false;
+    if (from.lat < middle.lat && to.lat >= middle.lat) laps++;
+    from = to;
+  }
+  return laps === 1;
+}
+
 /** A point where an open ring with no repeated points crosses or touches itself. */
 export function findCrossing(ring: readonly LatLon[]): LatLon | null {
-  if (ring.length < 3) return null;
+  if (ring.length < 3 || circlesItsMiddle(ring)) return null;
   return ringMeetings([ring]).next().value?.points[0] ?? null;
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { failure, type Result, success } from '../result';
-import { boxAround } from './box';
+import { type Box, boxAround } from './box';
 import { findCrossing } from './crossings';
 import { holesFit } from './holes';
 import { ringAreaM2 } from './ring';
@@ -37,11 +37,16 @@ function farthestFrom(from: LatLon, points: readonly LatLon[]): LatLon {
   return farthest;
 }
 
-function isTooWide(points: readonly LatLon[]): boolean {
-  const { west, south, east, north } = boxAround(points);
+/** Whether a box is so small that nothing in it can pass the limit on width. */
+export function isSurelyNarrow({ west, south, east, north }: Box): boolean {
+  return Math.hypot(east - west, north - south) * METRES_PER_DEGREE <= LIMITS.maxSpanM;
+}
+
+export function isTooWide(points: readonly LatLon[]): boolean {
+  const box = boxAround(points);
+  if (isSurelyNarrow(box)) return false;
   // Half a turn of longitude means a ring round a pole, which the projection cannot hold.
-  if (east - west >= 180) return true;
-  if (Math.hypot(east - west, north - south) * METRES_PER_DEGREE <= LIMITS.maxSpanM) return false;
+  if (box.east - box.west >= 180) return true;
   const end = farthestFrom(farthestFrom(points[0], points), points);
   return distanceM(end, farthestFrom(end, points)) > LIMITS.maxSpanM;
 }

@@ -1,0 +1,50 @@
+import { distanceM } from '../geometry/sphere';
+import type { LatLon } from '../geometry/types';
+
+export const WALK_RULE = { maxAccuracyM: 20, minStepM: 2 } as const;
+
+/** Fixes that lag the phone's clock by the same amount, give or take, for this long are live, not stale. */
+const STEADY_LAG = { withinMs: 1000, forMs: 3000 };
+
+export interface WalkFix extends LatLon {
+  accuracyM: number | null;
+  timeMs: number;
+}
+
+export type Recorder =
+  | { status: 'idle' }
+  | { status: 'paused'; by: 'user' | 'background' }
+  | {
+      status: 'recording';
+      sinceMs: number;
+      /** The first of the latest fixes timed before `sinceMs` that all lag by the same amount. */
+      early?: { lagMs: number; arrivedMs: number };
+    };
+
+export function isAccurateEnough(accuracyM: number | null): boolean {
+  return accuracyM !== null && accuracyM > 0 && accuracyM <= WALK_RULE.maxAccuracyM;
+}
+
+/**
+ * Decides whether a fix becomes a point. One timed before Start or Resume is left over from somewhere else, and is
+ * dropped. But fixes carry satellite time, and on a phone whose clock is fast they all look like that: a steady lag
+ * shows it, and moves the start to the satellites' clock.
+ */
+export function judgeFix(
+  recorder: Recorder,
+  fix: WalkFix,
+  nowMs: number,
+  previous: LatLon | undefined,
+): { recorder: Recorder; take: boolean } {
+  if (recorder.status !== 'recording') return { recorder, take: false };
+  const take = isAccurateEnough(fix.accuracyM) && (!previous || distanceM(previous, fix) >= WALK_RULE.minStepM);
+  if (fix.timeMs >= recorder.sinceMs) return { recorder, take };
+
+  const { early } = recorder;
+  const lagMs = nowMs - fix.timeMs;
+  if (!early || Math.abs(lagMs - early.lagMs) > STEADY_LAG.withinMs) {
+    return { recorder: { ...recorder, early: { lagMs, arrivedMs: nowMs } }, take: false };
+  }
+  if (nowMs - early.arrivedMs < STEADY_LAG.forMs) return { recorder, take: false };
+  return { recorder: { status: 'recording', sinceMs: fix.timeMs }, take };
+}
