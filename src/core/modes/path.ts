@@ -78,7 +78,7 @@ function settle(state: PathState, history: History<Sketch>): PathState {
 function commit(state: PathState, sketch: Sketch): PathState {
   const fault = limitPassed(sketch);
   if (fault) return { ...settle(state, state.history), notice: { fault } };
-  return settle(state, sketch === state.history.present ? state.history : record(state.history, sketch));
+  return settle(state, record(state.history, sketch));
 }
 
 function pause(state: PathState, by: 'user' | 'background'): PathState {
@@ -92,7 +92,7 @@ function tap(state: PathState, at: LatLon, slopM: number): PathState {
   const index = state.isSaved ? insertionIndex(points, at, state.type === 'polygon') : present.track.count;
   const beside = state.isSaved ? points.slice(Math.max(0, index - 1), index + 1) : points;
   if (beside.some((point) => distanceM(point, at) <= slopM)) return state;
-  return commit(state, insertPoint(present, index, at));
+  return commit({ ...state, walked: state.walked && present.track.count > 0 }, insertPoint(present, index, at));
 }
 
 function takeFix(state: PathState, fix: WalkFix, nowMs: number): PathState {
