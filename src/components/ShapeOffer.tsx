@@ -60,7 +60,13 @@ function AreaOffer({ fieldId, area }: { fieldId: string; area: Polygon }): React
 
   return (
     <Banner text={t('offer.areaHint')} icon="draw-polygon">
-      <Button kind="secondary" label={t('offer.area')} busy={reshape.isPending} onPress={accept} testID="measure-as-area" />
+      <Button
+        kind="secondary"
+        label={t('offer.area')}
+        busy={reshape.isPending}
+        onPress={accept}
+        testID="measure-as-area"
+      />
     </Banner>
   );
 }

@@ -26,6 +26,7 @@ export function Sheet({ title, visible, onClose, onHidden, children }: Props): R
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const marginTop = insets.top + SPACE.l;
   return (
     <Modal
       isVisible={visible}
@@ -39,9 +40,9 @@ export function Sheet({ title, visible, onClose, onHidden, children }: Props): R
       backdropOpacity={0.6}
       statusBarTranslucent
       aria-label={title}
-      style={[styles.modal, { marginTop: insets.top + SPACE.l }]}
+      style={[styles.modal, { marginTop }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.shrink}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={marginTop} style={styles.shrink}>
         <Directed style={[styles.sheet, styles.shrink]}>
           <View style={styles.header}>
             <Text role="heading" size="title" style={styles.title}>

@@ -14,3 +14,8 @@ function figuresFor(settings: Settings): Figures {
 export function useFigures(): Figures {
   return useSettings(figuresFor);
 }
+
+/** For event handlers. */
+export function currentFigures(): Figures {
+  return figuresFor(useSettings.getState());
+}

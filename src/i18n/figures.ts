@@ -27,7 +27,11 @@ export interface Figures {
   areaLabel(unit?: AreaUnit): string;
   areaNumber(m2: number, unit?: AreaUnit): string;
   area(m2: number, unit?: AreaUnit): string;
+  distanceLabel(unit?: DistanceUnit): string;
+  distanceNumber(metres: number, unit?: DistanceUnit): string;
   distance(metres: number, unit?: DistanceUnit): string;
+  /** In whole metres or feet, for an accuracy or an altitude. */
+  roughDistance(metres: number): string;
   /** A length in the chosen unit, in full where it was typed or snapped. */
   exactLength(metres: number): ExactFigure;
   /** "120 ft", or "≈ 328.08 ft" where it is rounded. */
@@ -69,12 +73,20 @@ export function createFigures(t: TFunction, language: LanguageCode, units: UnitS
       return figures.number(m2 / areaUnitM2(unit, sizes), AREA_DECIMALS[unit]);
     },
     area: (m2, unit) => `${figures.areaNumber(m2, unit)} ${figures.areaLabel(unit)}`,
-    distance: (metres, unit = distanceUnit) =>
-      `${figures.number(metres / DISTANCE_UNIT_M[unit], DISTANCE_DECIMALS[unit])} ${label(`unit.${unit}`)}`,
+    distanceLabel: (unit = distanceUnit) => label(`unit.${unit}`),
+    distanceNumber(metres, unit = distanceUnit) {
+      const value = metres / DISTANCE_UNIT_M[unit];
+      return figures.number(value, DISTANCE_DECIMALS[unit]);
+    },
+    distance: (metres, unit) => `${figures.distanceNumber(metres, unit)} ${figures.distanceLabel(unit)}`,
+    roughDistance(metres) {
+      const unit = distanceUnit === 'm' || distanceUnit === 'km' ? 'm' : 'ft';
+      return `${figures.fixed(metres / DISTANCE_UNIT_M[unit], 0)} ${figures.distanceLabel(unit)}`;
+    },
     exactLength: (metres) => figures.exact(metres / unitM, DISTANCE_DECIMALS[distanceUnit]),
     exactDistance(metres) {
       const { text, rounded } = figures.exactLength(metres);
-      return `${rounded ? '≈ ' : ''}${text} ${label(`unit.${distanceUnit}`)}`;
+      return `${rounded ? '≈ ' : ''}${text} ${figures.distanceLabel()}`;
     },
     formula(radiusM) {
       const { text, rounded } = figures.exactLength(radiusM);

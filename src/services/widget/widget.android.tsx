@@ -30,7 +30,9 @@ function draw({ name, size, light, dark }: WidgetContent): WidgetRepresentation 
       style={{ ...CARD, backgroundColor: surface }}
     >
       <TextWidget text={name} maxLines={1} truncate="END" style={{ ...LINE, fontSize: TYPE.body, color: text }} />
-      {size !== '' && <TextWidget text={size} maxLines={2} style={{ ...LINE, fontSize: TYPE.title, color: accentText }} />}
+      {size !== '' && (
+        <TextWidget text={size} maxLines={2} style={{ ...LINE, fontSize: TYPE.title, color: accentText }} />
+      )}
     </FlexWidget>
   );
   return { light: card(light), dark: card(dark) };

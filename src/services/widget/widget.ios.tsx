@@ -1,5 +1,12 @@
 import { Text, VStack } from '@expo/ui/swift-ui';
-import { containerBackground, font, foregroundStyle, lineLimit, minimumScaleFactor, multilineTextAlignment } from '@expo/ui/swift-ui/modifiers';
+import {
+  containerBackground,
+  font,
+  foregroundStyle,
+  lineLimit,
+  minimumScaleFactor,
+  multilineTextAlignment,
+} from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type Widget, type WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 import { WIDGET_NAME, type WidgetContent } from './content';

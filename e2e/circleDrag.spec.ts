@@ -1,0 +1,155 @@
+import { Geodesic } from 'geographiclib-geodesic';
+import { byId, expect, numberIn, sheetClosed, test } from './support/app';
+import { drag, fingerOf, gap, mapScale, middleOf, mouseOf, offset, openMeasure, tapMap } from './support/map';
+
+const radiusOf = async (page) => Number(await byId(page, 'radius-input').inputValue());
+const expectAt = (page, id, spot) =>
+  expect.poll(async () => gap(await middleOf(byId(page, id)), spot)).toBeLessThan(1.5);
+
+for (const [name, pointerOf] of Object.entries({ mouse: mouseOf, touch: fingerOf })) {
+  test.describe(`by ${name}`, () => {
+    test.use({ hasTouch: name === 'touch' });
+
+    test('the rim follows from the first pixels, to any bearing, and the shown radius is exact', async ({ page }) => {
+      await openMeasure(page, 'circle');
+      const pointer = await pointerOf(page);
+      const centre = await middleOf(byId(page, 'map'));
+      await pointer.down(centre);
+      await pointer.up();
+      await expectAt(page, 'centre-handle', centre);
+      await expect(byId(page, 'map-hint')).toHaveText('Drag the edge, or type a size');
+      const [scale, first, rim] = [
+        await mapScale(page),
+        await radiusOf(page),
+        await middleOf(byId(page, 'radius-handle')),
+      ];
+      expect((await byId(page, 'radius-handle').boundingBox())!.width).toBeGreaterThanOrEqual(48);
+
+      // Grabbed off its middle, it keeps that offset.
+      await pointer.down(offset(rim, 10, 12));
+      await pointer.move(offset(rim, 10 + 18, 12));
+      await expectAt(page, 'radius-handle', offset(rim, 18, 0));
+      const finger = offset(centre, -60 + 10, 80 + 12);
+      await pointer.move(finger);
+      await expect.poll(async () => Math.abs((await radiusOf(page)) / scale - 100)).toBeLessThan(1);
+      expect(gap(await middleOf(byId(page, 'radius-label')), finger)).toBeGreaterThan(48);
+      await pointer.up();
+
+      await expectAt(page, 'centre-handle', centre);
+      await expectAt(page, 'radius-handle', offset(centre, -60, 80));
+      const radius = await radiusOf(page);
+      expect(Number.isInteger(radius)).toBe(true);
+      expect(await numberIn(byId(page, 'readout-area-m2'))).toBe(Number((Math.PI * radius ** 2).toFixed(2)));
+      await expect(byId(page, 'radius-label')).toHaveText(`${radius} m`);
+
+      await byId(page, 'undo').click();
+      await expect(byId(page, 'radius-input')).toHaveValue(String(first));
+    });
+
+    test('the centre moves with its radius, and each handle of a tiny circle can be grabbed', async ({ page }) => {
+      await openMeasure(page, 'circle');
+      const pointer = await pointerOf(page);
+      const centre = await tapMap(page);
+      for (let step = 0; step < 5; step++) await byId(page, 'zoom-out').click();
+      const radius = await radiusOf(page);
+
+      await drag(pointer, centre, -30, 25);
+      await expectAt(page, 'centre-handle', offset(centre, -30, 25));
+      expect(await radiusOf(page)).toBe(radius);
+
+      const rim = await middleOf(byId(page, 'radius-handle'));
+      expect(gap(rim, offset(centre, -30, 25))).toBeGreaterThanOrEqual(48);
+      await drag(pointer, rim, 30, 0);
+      const scale = await mapScale(page);
+      await expect.poll(async () => Math.abs(((await radiusOf(page)) - radius) / scale - 30)).toBeLessThan(1.5);
+    });
+  });
+}
+
+test('a stray tap only moves the centre, and the circle outlives tabs, modes and a reload', async ({ page }) => {
+  await openMeasure(page, 'circle');
+  const centre = await tapMap(page);
+  await byId(page, 'radius-input').fill('61.25');
+  await byId(page, 'radius-input').press('Enter');
+  await expectAt(page, 'centre-handle', centre);
+  await expectAt(page, 'centre-handle', await tapMap(page, -50, 60));
+
+  await byId(page, 'mode-tap').click();
+  await byId(page, 'tab-fields').click();
+  await byId(page, 'tab-measure').click();
+  await byId(page, 'mode-circle').click();
+  await byId(page, 'clear').click();
+  await expect(byId(page, 'finish')).toBeDisabled();
+  await byId(page, 'undo').click();
+  await page.waitForTimeout(500);
+  await page.reload();
+  await byId(page, 'tab-measure').click();
+
+  await expect(byId(page, 'radius-input')).toHaveValue('61.25');
+  await byId(page, 'undo').click();
+  await expectAt(page, 'centre-handle', centre);
+});
+
+test.describe('with location allowed', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 18.52, longitude: 73.85, accuracy: 7 } });
+
+  test('the centre is set from my location, with its accuracy', async ({ page }) => {
+    await openMeasure(page, 'circle');
+    await byId(page, 'set-centre').click();
+    await byId(page, 'centre-on-me').click();
+    await expect(byId(page, 'notice')).toContainText('±7 m');
+    await expect(byId(page, 'centre-handle')).toHaveAttribute('aria-valuetext', '18.520000, 73.850000');
+  });
+});
+
+test('with location refused, the centre can still be typed', async ({ page }) => {
+  await openMeasure(page, 'circle');
+  await byId(page, 'set-centre').click();
+  await byId(page, 'centre-on-me').click();
+  await expect(byId(page, 'location-prompt')).toContainText('Open settings');
+  await byId(page, 'coordinates-input').fill('95, 72');
+  await byId(page, 'coordinates-submit').click();
+  await expect(page.getByRole('alert')).toContainText('Latitude must be');
+  await byId(page, 'coordinates-input').fill(`23°30'N 72°15'E`);
+  await byId(page, 'coordinates-submit').click();
+  await expect(byId(page, 'centre-handle')).toHaveAttribute('aria-valuetext', '23.500000, 72.250000');
+});
+
+test('the drawn rim lies one radius from the centre on the ground, at any latitude and across 180°', async ({
+  page,
+}) => {
+  const R = 6371008.8;
+  const sphere = new Geodesic.Geodesic(R, 0);
+  const rad = Math.PI / 180;
+  await openMeasure(page, 'circle');
+
+  for (const [lat, lon] of [
+    [0, 10],
+    [30, 70],
+    [60, 25],
+    [-16.8, 180],
+  ]) {
+    await byId(page, 'set-centre').click();
+    await byId(page, 'coordinates-input').fill(`${lat}, ${lon}`);
+    await byId(page, 'coordinates-submit').click();
+    await sheetClosed(page);
+    await byId(page, 'radius-input').fill(String(50_000 + lon));
+    await byId(page, 'radius-input').press('Enter');
+    await page.waitForTimeout(300);
+
+    const centre = await middleOf(byId(page, 'centre-handle'));
+    const radiansPerPixel = (await mapScale(page)) / (R * Math.cos(lat * rad));
+    const rim = await byId(page, 'circle-rim').evaluate((path: SVGPathElement) =>
+      Array.from({ length: 17 }, (_, i) => {
+        const { x, y } = path.getPointAtLength((path.getTotalLength() * i) / 17).matrixTransform(path.getScreenCTM()!);
+        return { x, y };
+      }),
+    );
+    for (const { x, y } of rim) {
+      const mercatorY = Math.log(Math.tan(Math.PI / 4 + (lat * rad) / 2)) + (centre.y - y) * radiansPerPixel;
+      const rimLat = (2 * Math.atan(Math.exp(mercatorY)) - Math.PI / 2) / rad;
+      const metres = sphere.Inverse(lat, lon, rimLat, lon + ((x - centre.x) * radiansPerPixel) / rad).s12!;
+      expect(Math.abs(metres / (50_000 + lon) - 1)).toBeLessThan(0.002);
+    }
+  }
+});

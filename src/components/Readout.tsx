@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFigures } from '@/hooks/useFigures';
+import { SPACE, TYPE } from '@/theme';
+import { AllUnitsSheet } from './AllUnitsSheet';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** As many characters as fit at full size beside a unit and a button. */
+const FULL_SIZE_LENGTH = 8;
+
+/** The largest text in the app: a number, made smaller only when it is long, and its unit. */
+export function BigFigure({ number, unit, testID }: { number: string; unit: string; testID?: string }): ReactNode {
+  const fontSize = Math.max(TYPE.control, TYPE.readout * Math.min(1, FULL_SIZE_LENGTH / number.length));
+  return (
+    <View style={styles.figure} testID={testID}>
+      <Text size="readout" maxFontSizeMultiplier={1.3} style={{ fontSize }}>
+        {number}
+      </Text>
+      <Text size={unit.length > 8 ? 'small' : 'title'} tone="accentText" bold style={styles.unit}>
+        {` ${unit}`}
+      </Text>
+    </View>
+  );
+}
+
+/** The area in the chosen unit. A tap lists it in all units. Without an area it shows a dash. */
+export function AreaFigure({ areaM2, testID }: { areaM2?: number; testID: string }): ReactNode {
+  const { t } = useTranslation();
+  const figures = useFigures();
+  // Kept once opened, so that the sheet can slide out, and not rendered in a drag before that.
+  const [sheet, setSheet] = useState<{ areaM2: number; visible: boolean }>();
+  return (
+    <>
+      <Touchable
+        accessibilityHint={t('figure.allUnits')}
+        style={styles.button}
+        onPress={() => setSheet({ areaM2: areaM2 ?? 0, visible: true })}
+        testID="all-units"
+      >
+        <BigFigure
+          number={areaM2 === undefined ? '–' : figures.areaNumber(areaM2)}
+          unit={figures.areaLabel()}
+          testID={testID}
+        />
+        <Icon name="chevron-down" size={12} tone="muted" />
+      </Touchable>
+      {sheet && <AllUnitsSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
+    </>
+  );
+}
+
+interface WorkingProps {
+  areaM2: number;
+  /** Of a circle, whose working comes first. */
+  radiusM?: number;
+  testID: string;
+}
+
+/** The area in square metres: "π × 120² = 45,238.93 sq ft = 4,202.83 m²". */
+export function SquareMetres({ areaM2, radiusM, testID }: WorkingProps): ReactNode {
+  const figures = useFigures();
+  let working = radiusM === undefined ? '' : `${figures.formula(radiusM)} `;
+  if (radiusM !== undefined && figures.distanceUnit !== 'm') working += `${figures.formulaResult(radiusM)} = `;
+  return (
+    <Text size={working.length > 20 ? 'small' : 'body'} tone="muted" ltr testID="working">
+      {working}
+      <Text size={working.length > 20 ? 'small' : 'body'} bold testID={testID}>
+        {figures.area(areaM2, 'm2')}
+      </Text>
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  figure: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs / 2 },
+  unit: { flexShrink: 1 },
+});

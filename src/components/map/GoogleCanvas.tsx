@@ -1,0 +1,127 @@
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Circle, Marker, Polygon, Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
+import type { LatLon } from '@/core/geometry/types';
+import type { Camera } from '@/core/geometry/viewport';
+import type { MapType } from '@/store/mapMemory';
+import { showFailure } from '@/store/notice';
+import { MIN_ZOOM, useMapState, type CanvasProps, type MapController } from './controller';
+import { Dot } from './Dot';
+import { INKS, type Drawing } from './drawings';
+
+const MAX_ZOOM = 21;
+const TILE_WAIT_MS = 5000;
+
+const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon });
+const toLatLon = ({ latitude, longitude }: LatLng): LatLon => ({ lat: latitude, lon: longitude });
+const toNative = ({ centre, zoom }: Camera): { center: LatLng; zoom: number; heading: 0; pitch: 0 } => ({
+  center: toLatLng(centre),
+  zoom,
+  heading: 0,
+  pitch: 0,
+});
+
+const NativeDrawing = memo(function NativeDrawing({ drawing }: { drawing: Drawing }): ReactNode {
+  if ('at' in drawing) {
+    return (
+      <Marker coordinate={toLatLng(drawing.at)} title={drawing.label} anchor={{ x: 0.5, y: 0.5 }}>
+        <Dot ink={drawing.ink} />
+      </Marker>
+    );
+  }
+  const { shape } = drawing;
+  const { line, fill, width } = INKS[drawing.ink];
+  const stroke = { strokeColor: line, strokeWidth: width };
+  if (shape.type === 'circle') {
+    return <Circle center={toLatLng(shape.centre)} radius={shape.radiusM} fillColor={fill} {...stroke} />;
+  }
+  const coordinates = shape.vertices.map(toLatLng);
+  // Android's map throws on an empty polygon.
+  if (coordinates.length < 2) return null;
+  if (shape.type === 'line') return <Polyline coordinates={coordinates} tappable={false} {...stroke} />;
+  const holes = shape.holes.map((hole) => hole.map(toLatLng));
+  return <Polygon coordinates={coordinates} holes={holes} fillColor={fill} tappable={false} {...stroke} />;
+});
+
+function NativeDrawings({ map }: { map: MapController }): ReactNode {
+  return Object.entries(useMapState(map, (state) => state.layers)).flatMap(([layer, drawings]) =>
+    drawings.map((drawing) => <NativeDrawing key={`${layer}/${drawing.id}`} drawing={drawing} />),
+  );
+}
+
+/** Google's map, kept flat and north-up so that Web Mercator alone places the handles over it. */
+export function GoogleCanvas({
+  map,
+  interactive,
+  mapType,
+}: CanvasProps & { mapType: Exclude<MapType, 'grid'> }): ReactNode {
+  const native = useRef<MapView>(null);
+  const moves = useRef(0);
+  const [initialCamera] = useState(() => toNative(map.view()));
+  const [ready, setReady] = useState(false);
+  const [tiles] = useState(() => {
+    let arrive!: (loaded: boolean) => void;
+    return { loaded: new Promise<boolean>((resolve) => (arrive = resolve)), arrive };
+  });
+
+  useEffect(() => {
+    map.report.canvas({
+      maxZoom: MAX_ZOOM,
+      setCamera(camera) {
+        moves.current++;
+        if (ready) native.current?.setCamera(toNative(camera));
+      },
+      async snapshot() {
+        let timer: ReturnType<typeof setTimeout> | undefined;
+        const gaveUp = new Promise<boolean>((resolve) => (timer = setTimeout(resolve, TILE_WAIT_MS, false)));
+        const loaded = await Promise.race([tiles.loaded, gaveUp]);
+        clearTimeout(timer);
+        if (!loaded || !native.current) return null;
+        return native.current.takeSnapshot({ format: 'jpg', quality: 0.85, result: 'base64' });
+      },
+    });
+  }, [map, ready, tiles]);
+
+  // The event's region is the bounds' middle on Android and the camera's target on iOS, so ask for the camera.
+  async function settle(): Promise<void> {
+    if (!ready || !native.current) return;
+    const move = moves.current;
+    const { center, zoom = map.view().zoom } = await native.current.getCamera();
+    // A camera that was set meanwhile may bring no event of its own.
+    if (move !== moves.current) return settle();
+    map.report.camera({ centre: toLatLon(center), zoom }, false);
+  }
+
+  return (
+    <MapView
+      ref={native}
+      style={StyleSheet.absoluteFill}
+      provider={PROVIDER_GOOGLE}
+      mapType={mapType}
+      initialCamera={initialCamera}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      scrollEnabled={interactive}
+      zoomEnabled={interactive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      showsIndoors={false}
+      moveOnMarkerPress={false}
+      poiClickEnabled={false}
+      paddingAdjustmentBehavior="never"
+      onMapReady={() => setReady(true)}
+      onMapLoaded={() => tiles.arrive(true)}
+      onPress={({ nativeEvent }) => map.report.tap(toLatLon(nativeEvent.coordinate))}
+      // On iOS a tap on a place's label comes here in place of onPress.
+      onPoiClick={({ nativeEvent }) => map.report.tap(toLatLon(nativeEvent.coordinate))}
+      onRegionChangeStart={(_, { isGesture }) => {
+        if (isGesture) map.report.gesture();
+        if (ready) map.report.camera(map.view(), true);
+      }}
+      onRegionChangeComplete={() => void settle().catch(showFailure)}
+    >
+      <NativeDrawings map={map} />
+    </MapView>
+  );
+}

@@ -1,0 +1,2 @@
+// react-native-maps throws on import in a browser.
+export { GridCanvas as GoogleCanvas } from './GridCanvas';

@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Pixel } from '@/core/geometry/viewport';
+import { tickHaptic } from '@/services/device/feedback';
+import { MAP_INK, TOUCH_SIZE } from '@/theme';
+import { adjustable } from '../adjustable';
+import { Icon, type IconName } from '../Icon';
+import type { MapController } from './controller';
+
+/** A finger that only rests on a handle trembles by less than this. */
+const TREMBLE = 2;
+
+export interface GripLook {
+  label: string;
+  /** What a screen reader says of its present value. */
+  value?: string;
+  icon?: IconName;
+  small?: boolean;
+  selected?: boolean;
+  testID?: string;
+}
+
+interface Props extends GripLook {
+  map: MapController;
+  position: Readonly<DerivedValue<Pixel>>;
+  /** A worklet. `from` is where the handle was grabbed and `to` where the finger has taken it. */
+  onMove(to: Pixel, from: Pixel): void;
+  onRelease(moved: boolean): void;
+  /** An arrow key or a screen reader's action: each of x and y is −1, 0 or 1, with y downwards. */
+  onStep(direction: Pixel): void;
+}
+
+/** A handle that moves at first touch, on the UI thread, and keeps the finger's offset from its middle. */
+export function Grip({ map, position, onMove, onRelease, onStep, ...look }: Props): ReactNode {
+  const { t } = useTranslation();
+  const grab = useSharedValue<{ finger: Pixel; from: Pixel; moved: boolean } | null>(null);
+
+  const hold = (): void => {
+    tickHaptic();
+    map.hold(true);
+  };
+  const release = (moved: boolean): void => {
+    tickHaptic();
+    onRelease(moved);
+    map.hold(false);
+  };
+  // A pan's own translation leaves out the first pixels, so absolute positions are used.
+  const follow = (touch: { absoluteX: number; absoluteY: number }): void => {
+    'worklet';
+    const held = grab.get();
+    if (!held) return;
+    const x = touch.absoluteX - held.finger.x;
+    const y = touch.absoluteY - held.finger.y;
+    if (!held.moved && Math.hypot(x, y) < TREMBLE) return;
+    if (!held.moved) grab.set({ ...held, moved: true });
+    onMove({ x: held.from.x + x, y: held.from.y + y }, held.from);
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId(look.testID ?? 'handle')
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin((touch) => {
+      'worklet';
+      grab.set({ finger: { x: touch.absoluteX, y: touch.absoluteY }, from: position.get(), moved: false });
+      scheduleOnRN(hold);
+    })
+    .onStart(follow)
+    .onUpdate(follow)
+    .onFinalize(() => {
+      'worklet';
+      const held = grab.get();
+      grab.set(null);
+      if (held) scheduleOnRN(release, held.moved);
+    });
+
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
+  }));
+
+  return (
+    <GestureDetector gesture={pan}>
+      <Animated.View
+        style={[styles.target, placed]}
+        testID={look.testID}
+        {...adjustable({ t, label: look.label, value: look.value, onStep, onPress: () => onRelease(false) })}
+      >
+        <View style={[styles.casing, look.small && styles.small]}>
+          <View style={[styles.knob, look.selected && styles.selected]}>
+            {look.icon && <Icon name={look.icon} size={13} color={MAP_INK.casing} />}
+          </View>
+        </View>
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const centred = { alignItems: 'center', justifyContent: 'center', borderRadius: TOUCH_SIZE } as const;
+
+const styles = StyleSheet.create({
+  target: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    position: 'absolute',
+    left: -TOUCH_SIZE / 2,
+    top: -TOUCH_SIZE / 2,
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    cursor: 'pointer',
+  },
+  casing: { width: 32, height: 32, padding: 2, borderRadius: TOUCH_SIZE, backgroundColor: MAP_INK.casing },
+  small: { width: 20, height: 20 },
+  knob: { ...centred, flex: 1, borderWidth: 2, borderColor: MAP_INK.light, backgroundColor: MAP_INK.line },
+  selected: { backgroundColor: MAP_INK.second },
+});

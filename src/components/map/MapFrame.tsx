@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { hasGoogleMaps } from '@/services/device/googleMaps';
+import { useMapMemory } from '@/store/mapMemory';
+import { themedStyles } from '@/theme';
+import { Directed } from '../Directed';
+import { useMapState, type MapController } from './controller';
+import { GoogleCanvas } from './GoogleCanvas';
+import { GridCanvas } from './GridCanvas';
+import { MapControls } from './MapControls';
+
+/** Takes every other touch while a handle is held, so that the map holds still. */
+function Shield({ map }: { map: MapController }): ReactNode {
+  const held = useMapState(map, (state) => state.held);
+  return <View collapsable={false} style={[StyleSheet.absoluteFill, { pointerEvents: held ? 'auto' : 'none' }]} />;
+}
+
+interface Props {
+  map: MapController;
+  /** Off, it is a picture: no gestures and no buttons. */
+  interactive?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Handles and buttons over the map. They are its siblings, so a touch on one never reaches it. */
+  children?: ReactNode;
+}
+
+/** Mounts Google's map where the build has a key for it, and the grid elsewhere. It fills the room that it is given. */
+export function MapFrame({ map, interactive = true, style, children }: Props): ReactNode {
+  const styles = useStyles();
+  const mapType = useMapMemory((memory) => memory.mapType);
+  const sized = useMapState(map, ({ view }) => view.width > 0);
+  return (
+    <Directed
+      ltr
+      style={[styles.frame, style]}
+      onLayout={({ nativeEvent }) => map.report.size(nativeEvent.layout)}
+      testID={interactive ? 'map' : 'map-picture'}
+    >
+      {sized &&
+        (hasGoogleMaps() && mapType !== 'grid' ? (
+          <GoogleCanvas map={map} interactive={interactive} mapType={mapType} />
+        ) : (
+          <GridCanvas map={map} interactive={interactive} />
+        ))}
+      {interactive && <MapControls map={map} />}
+      {interactive && <Shield map={map} />}
+      {children}
+    </Directed>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flexGrow: 1, overflow: 'hidden', userSelect: 'none', backgroundColor: colors.mapGround },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { MODE_ICONS } from '@/components/modeIcons';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { MODES, type Mode } from '@/core/modes/modes';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { chooseMode } from '@/store/measureMode';
+import { COLUMN, RADIUS, SPACE, themedStyles } from '@/theme';
+
+export function ModeSwitch({ mode }: { mode: Mode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // The keyboard leaves a small phone no room for both this and the map.
+  if (useKeyboardOpen()) return null;
+  return (
+    <View role="radiogroup" aria-label={t('tab.measure')} style={styles.modes}>
+      {MODES.map((option) => {
+        const tone = option === mode ? 'onAccent' : 'text';
+        return (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={option === mode}
+            style={[styles.mode, option === mode && styles.chosen]}
+            onPress={() => chooseMode(option)}
+            testID={`mode-${option}`}
+          >
+            <Icon name={MODE_ICONS[option]} size={16} tone={tone} />
+            <Text size="small" tone={tone} bold centred maxFontSizeMultiplier={1.3}>
+              {t(`mode.${option}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  modes: { ...COLUMN, flexDirection: 'row', gap: SPACE.xs, padding: SPACE.xs },
+  mode: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input },
+  chosen: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,70 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { CoordinatesForm } from '@/components/CoordinatesForm';
+import { LocationPrompt } from '@/components/LocationPrompt';
+import { FIELD_ZOOM } from '@/components/map/controller';
+import { MapButton, MapCorner } from '@/components/map/MapButton';
+import { Sheet } from '@/components/Sheet';
+import type { LatLon } from '@/core/geometry/types';
+import { useFigures } from '@/hooks/useFigures';
+import { useLocator } from '@/hooks/useLocation';
+import { circleHistory } from '@/store/circleDraft';
+import { showNotice } from '@/store/notice';
+import { placeCentre, revealCircle, type CircleScene } from './actions';
+
+/** Sets the centre from the phone's position or from typed coordinates. */
+export function CentreButton(scene: CircleScene): ReactNode {
+  const { t } = useTranslation();
+  const { map, slot } = scene;
+  const figures = useFigures();
+  const locator = useLocator();
+  const [open, setOpen] = useState(false);
+  const waiting = useRef(false);
+
+  function close(): void {
+    // A fix that comes after the user has moved on must not move the circle.
+    waiting.current = false;
+    locator.dismiss();
+    setOpen(false);
+  }
+  function centreOn(at: LatLon): void {
+    close();
+    map.moveTo(at, circleHistory(slot).present ? undefined : Math.max(map.view().zoom, FIELD_ZOOM));
+    placeCentre(scene, at);
+    revealCircle(scene);
+  }
+  async function centreOnMe(): Promise<void> {
+    waiting.current = true;
+    const fix = await locator.locate();
+    if (!fix || !waiting.current) return;
+    centreOn(fix);
+    if (fix.accuracyM) showNotice(t('circle.centredOnMe', { distance: figures.roughDistance(fix.accuracyM) }));
+  }
+
+  return (
+    <>
+      <MapCorner map={map} corner="bottomRight">
+        <MapButton
+          icon="crosshairs"
+          label={t('circle.setCentre')}
+          worded
+          onPress={() => setOpen(true)}
+          testID="set-centre"
+        />
+      </MapCorner>
+      <Sheet title={t('circle.setCentre')} visible={open} onClose={close}>
+        <Button
+          kind="secondary"
+          icon="location-arrow"
+          label={t(locator.busy ? 'location.finding' : 'circle.useMyLocation')}
+          busy={locator.busy}
+          onPress={() => void centreOnMe()}
+          testID="centre-on-me"
+        />
+        {locator.problem && <LocationPrompt problem={locator.problem} onAllow={() => void centreOnMe()} />}
+        <CoordinatesForm action={t('circle.centreHere')} onSubmit={centreOn} />
+      </Sheet>
+    </>
+  );
+}

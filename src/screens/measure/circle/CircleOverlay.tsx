@@ -1,0 +1,45 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useMapLayer, useMapTap, useStillView } from '@/components/map/controller';
+import type { Drawing } from '@/components/map/drawings';
+import { MapHint } from '@/components/map/MapHint';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useCircleHistory } from '@/store/circleDraft';
+import { HistoryButtons } from '../HistoryButtons';
+import { placeCentre, stepHistory, type CircleScene } from './actions';
+import { CentreButton } from './CentreButton';
+import { CircleHandles } from './CircleHandles';
+
+/** All that Circle mode puts on the map. */
+export function CircleOverlay(scene: CircleScene): ReactNode {
+  const { t } = useTranslation();
+  const { map, slot } = scene;
+  const { past, present: circle, future } = useCircleHistory(slot);
+  const view = useStillView(map);
+  const typing = useKeyboardOpen();
+
+  // The map draws the circle while it moves. At rest the handles' layer does, and the map's is a trace of where
+  // a drag began, so that a drag changes nothing in the map.
+  const ink = view ? 'faint' : 'field';
+  useMapLayer(
+    map,
+    'circle',
+    useMemo((): Drawing[] => (circle ? [{ id: 'circle', ink, shape: circle }] : []), [circle, ink]),
+  );
+  useMapTap(map, (at) => (typing ? Keyboard.dismiss() : placeCentre(scene, at)));
+
+  const sized = past.some((earlier) => earlier && earlier.radiusM !== circle?.radiusM);
+  return (
+    <>
+      {circle && view && <CircleHandles {...scene} circle={circle} view={view} />}
+      {!typing && !(circle && sized) && <MapHint text={t(circle ? 'circle.hintRadius' : 'circle.hintCentre')} />}
+      <HistoryButtons
+        map={map}
+        can={{ undo: past.length > 0, redo: future.length > 0, clear: circle !== null }}
+        onAction={(action) => stepHistory(scene, action)}
+      />
+      <CentreButton {...scene} />
+    </>
+  );
+}

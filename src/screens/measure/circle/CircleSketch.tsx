@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { MapLabel } from '@/components/map/Dot';
+import { radiusLabelPixel, rimPath } from '@/core/geometry/circleOnScreen';
+import type { Circle } from '@/core/geometry/types';
+import type { Pixel, Viewport } from '@/core/geometry/viewport';
+import { useFigures } from '@/hooks/useFigures';
+import { useLiveRadiusM } from '@/store/circleDraft';
+import type { DraftSlot } from '@/store/drafts';
+import { MAP_INK } from '@/theme';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** The circle as it is on the screen in this frame. */
+export interface Sketch {
+  circle: Circle;
+  centre: Pixel;
+  handle: Pixel;
+  held: boolean;
+}
+
+interface StrokeProps {
+  path: Readonly<DerivedValue<string>>;
+  color: string;
+  width: number;
+  fill?: string;
+  testID?: string;
+}
+
+function Stroke({ path, color, width, fill = 'none', testID }: StrokeProps): ReactNode {
+  const animatedProps = useAnimatedProps(() => ({ d: path.get() }));
+  return <AnimatedPath animatedProps={animatedProps} stroke={color} strokeWidth={width} fill={fill} testID={testID} />;
+}
+
+function LiveLength({ slot }: { slot: DraftSlot }): ReactNode {
+  return <MapLabel text={useFigures().exactDistance(useLiveRadiusM(slot) ?? 0)} testID="radius-label" />;
+}
+
+interface Props {
+  slot: DraftSlot;
+  view: Viewport;
+  sketch: Readonly<DerivedValue<Sketch>>;
+}
+
+/** The rim, the radius line and its length, over the map. */
+export function CircleSketch({ slot, view, sketch }: Props): ReactNode {
+  const rim = useDerivedValue(() => rimPath(view, sketch.get().circle));
+  const line = useDerivedValue(() => {
+    const { centre, handle } = sketch.get();
+    return `M${centre.x} ${centre.y}L${handle.x} ${handle.y}`;
+  });
+  const labelPlace = useAnimatedStyle(() => {
+    const { centre, handle, held } = sketch.get();
+    const { x, y } = radiusLabelPixel(view, centre, handle, held);
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+
+  return (
+    <View style={styles.layer} aria-hidden>
+      <Svg width={view.width} height={view.height}>
+        <Stroke path={rim} color={MAP_INK.casing} width={5} fill={MAP_INK.fill} />
+        <Stroke path={line} color={MAP_INK.casing} width={4} />
+        <Stroke path={line} color={MAP_INK.light} width={2} />
+        <Stroke path={rim} color={MAP_INK.line} width={3} testID="circle-rim" />
+      </Svg>
+      <Animated.View style={[styles.label, labelPlace]}>
+        <LiveLength slot={slot} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  label: {
+    position: 'absolute',
+    left: -100,
+    top: -20,
+    width: 200,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { View } from 'react-native';
+import { quantityOf, type Quantity } from '@/core/modes/circleEntry';
+import { useFigures } from '@/hooks/useFigures';
+import { useLiveRadiusM } from '@/store/circleDraft';
+import type { DraftSlot } from '@/store/drafts';
+import { RADIUS, SPACE, themedStyles } from '@/theme';
+
+function LiveLength({ slot, quantity }: { slot: DraftSlot; quantity: Quantity }): ReactNode {
+  const figures = useFigures();
+  const radiusM = useLiveRadiusM(slot);
+  const write = quantity === 'diameter' ? figures.exactDistance : figures.distance;
+  return (
+    <Text size="small" bold testID={quantity === 'diameter' ? 'readout-diameter' : 'readout-perimeter'}>
+      {radiusM === undefined ? '–' : write(quantityOf(radiusM, quantity))}
+    </Text>
+  );
+}
+
+/** The diameter and circumference, and a wanted area. Tapping one opens it for typing. */
+export function SizeTiles({ slot, onChoose }: { slot: DraftSlot; onChoose(quantity: Quantity): void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.tiles}>
+      {(['diameter', 'circumference', 'area'] as const).map((quantity) => (
+        <Touchable
+          key={quantity}
+          accessibilityHint={t('circle.typeIt')}
+          style={styles.tile}
+          onPress={() => onChoose(quantity)}
+          testID={`type-${quantity}`}
+        >
+          <Text size="caption" tone="muted">
+            {t(`figure.${quantity}`)}
+          </Text>
+          {quantity === 'area' ? (
+            <Text size="small" tone="accentText" bold>
+              {t('circle.typeIt')}
+            </Text>
+          ) : (
+            <LiveLength slot={slot} quantity={quantity} />
+          )}
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '31%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.s,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+  },
+}));

@@ -1,0 +1,62 @@
+import { create } from 'zustand';
+import type { Circle } from '@/core/geometry/types';
+import { stepCircle, type CircleEvent, type CircleHistory } from '@/core/modes/circle';
+import { startHistory } from '@/core/modes/history';
+import { onDiscardDraft, type DraftSlot } from './drafts';
+import { createStored } from './stored';
+
+const NO_CIRCLE: CircleHistory = startHistory(null);
+
+const useDrafts = createStored<Partial<Record<DraftSlot, CircleHistory>>>('circles', () => ({}));
+
+/** The circle under a finger. It changes every frame, so it is kept apart from what is stored and undone. */
+const useDragged = create<Partial<Record<DraftSlot, Circle>>>(() => ({}));
+
+onDiscardDraft((slot) => useDrafts.setState({ [slot]: undefined }));
+
+export function circleHistory(slot: DraftSlot): CircleHistory {
+  return useDrafts.getState()[slot] ?? NO_CIRCLE;
+}
+
+export function setCircleHistory(slot: DraftSlot, history: CircleHistory): void {
+  if (history !== circleHistory(slot)) useDrafts.setState({ [slot]: history });
+}
+
+export function sendCircleEvent(slot: DraftSlot, event: CircleEvent): void {
+  setCircleHistory(slot, stepCircle(circleHistory(slot), event));
+}
+
+/** Starts editing a saved circle, unless an edit that the app's end cut short is waiting. */
+export function openCircleDraft(slot: DraftSlot, circle: Circle): void {
+  if (circleHistory(slot).past.length === 0) setCircleHistory(slot, startHistory(circle));
+}
+
+let latest: Circle | undefined;
+let frame: number | undefined;
+
+/** Shows a dragged circle in the readouts, at most once a frame however fast the touches come. */
+export function dragCircle(slot: DraftSlot, circle: Circle): void {
+  latest = circle;
+  frame ??= requestAnimationFrame(() => {
+    frame = undefined;
+    useDragged.setState({ [slot]: latest });
+  });
+}
+
+/** Ends a drag as one undo step. */
+export function dropCircle(slot: DraftSlot): void {
+  if (latest) sendCircleEvent(slot, { type: 'drop', circle: latest });
+  latest = undefined;
+  useDragged.setState({ [slot]: undefined });
+}
+
+/** Does not change during a drag. */
+export function useCircleHistory(slot: DraftSlot): CircleHistory {
+  return useDrafts((drafts) => drafts[slot] ?? NO_CIRCLE);
+}
+
+/** The radius as it is at this moment, a drag included. */
+export function useLiveRadiusM(slot: DraftSlot): number | undefined {
+  const settled = useCircleHistory(slot).present?.radiusM;
+  return useDragged((dragged) => dragged[slot]?.radiusM) ?? settled;
+}
