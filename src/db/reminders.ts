@@ -17,8 +17,8 @@ export function getOpenReminders(db: Db): Promise<Reminder[]> {
   return selectReminders(db, 'WHERE done = 0 ORDER BY dueAt');
 }
 
-export function getDoneReminders(db: Db): Promise<Reminder[]> {
-  return selectReminders(db, 'WHERE done = 1 ORDER BY dueAt DESC');
+export function getDoneReminders(db: Db, limit: number): Promise<Reminder[]> {
+  return selectReminders(db, 'WHERE done = 1 ORDER BY dueAt DESC LIMIT ?', limit);
 }
 
 export async function getReminder(db: Db, id: string): Promise<Reminder | null> {
@@ -34,10 +34,14 @@ export async function saveReminder(db: Db, { id, fieldId, type, dueAt, repeat }:
   await (id ? updateRow(db, 'reminders', id, columns) : insertRow(db, 'reminders', columns));
 }
 
-/** One that repeats moves to its next date. It goes by the reminder as it was shown, so a double tap skips none. */
-export function completeReminder(db: Db, reminder: Reminder, now: Date): Promise<void> {
+/**
+ * One that repeats moves to its next date, which is returned. It goes by the reminder as it was shown, so two calls
+ * for one date skip none.
+ */
+export async function completeReminder(db: Db, reminder: Reminder, now: Date): Promise<string | null> {
   const dueAt = nextDueAt(reminder, now);
-  return updateRow(db, 'reminders', reminder.id, dueAt ? { dueAt } : { done: true });
+  await updateRow(db, 'reminders', reminder.id, dueAt ? { dueAt } : { done: true });
+  return dueAt;
 }
 
 export function reopenReminder(db: Db, id: string): Promise<void> {

@@ -1,5 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { Loaded } from '@/components/Loaded';
+import { FieldRow } from '@/components/records/FieldRow';
+import { NoFields } from '@/components/records/NoFields';
+import { PhotoGrid } from '@/components/records/PhotoGrid';
+import { ReminderRow } from '@/components/records/ReminderRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useDashboard } from '@/hooks/useDashboard';
+import { usePhotoSweep } from '@/hooks/usePhotoSweep';
+import { useOpenReminders } from '@/hooks/useReminders';
+import { useStartOf } from '@/hooks/useStartOf';
+import { Hero } from './Hero';
+import { TrendChart } from './TrendChart';
+
+const TASK_DAYS = 7;
 
 export function DashboardScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lastDay = dayjs(useStartOf('day')).add(TASK_DAYS, 'day');
+  const tasks = useOpenReminders().data?.filter(({ dueAt }) => !lastDay.isBefore(dueAt, 'day'));
+  usePhotoSweep();
+
+  return (
+    <Screen
+      tab
+      title={t('tab.dashboard')}
+      action={
+        <IconButton
+          icon="bell"
+          label={t('reminder.list')}
+          onPress={() => navigation.navigate('Reminders')}
+          testID="reminders"
+        />
+      }
+    >
+      <Hero />
+      <Loaded query={useDashboard()}>
+        {({ fields, photos, trend }) => (
+          <>
+            {fields.length === 0 ? (
+              <NoFields />
+            ) : (
+              <Section
+                title={t('dashboard.recent')}
+                action={
+                  <Button
+                    kind="quiet"
+                    label={t('dashboard.seeAll')}
+                    onPress={() => navigation.navigate('Tabs', { screen: 'Fields' })}
+                  />
+                }
+              >
+                {fields.map((field) => (
+                  <FieldRow
+                    key={field.id}
+                    field={field}
+                    onPress={() => navigation.navigate('FieldDetail', { fieldId: field.id })}
+                  />
+                ))}
+              </Section>
+            )}
+            {tasks && fields.length + tasks.length > 0 && (
+              <Section title={t('dashboard.tasks')}>
+                {tasks.map((task) => (
+                  <ReminderRow key={task.id} reminder={task} />
+                ))}
+                {tasks.length === 0 && <Text tone="muted">{t('dashboard.noTasks')}</Text>}
+              </Section>
+            )}
+            {photos.length > 0 && (
+              <Section title={t('photo.list')}>
+                <PhotoGrid photos={photos} />
+              </Section>
+            )}
+            {fields.length > 0 && (
+              <Section title={t('dashboard.trend')}>
+                <TrendChart months={trend} />
+              </Section>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,5 +1,34 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Editor } from '@/components/records/Editor';
+import { WithRecord } from '@/components/records/WithRecord';
+import type { Field } from '@/core/records';
+import { useEditField, useField } from '@/hooks/useFields';
+import { useGroups } from '@/hooks/useGroups';
+import type { ScreenProps } from '@/navigation/routes';
+import { FieldInputs, useFieldForm } from './FieldForm';
 
-export function EditFieldScreen(): ReactNode {
-  return null;
+function EditForm({ field: { id, name, notes }, group = '' }: { field: Field; group?: string }): ReactNode {
+  const { t } = useTranslation();
+  const form = useFieldForm({ name, notes, group });
+  const edit = useEditField(id);
+  return (
+    <Editor title={t('field.edit')} form={form} save={(details) => edit.mutateAsync(details)} saveTestID="save-field">
+      <FieldInputs form={form} />
+    </Editor>
+  );
+}
+
+export function EditFieldScreen({ route }: ScreenProps<'EditField'>): ReactNode {
+  const title = useTranslation().t('field.edit');
+  const groupsQuery = useGroups();
+  return (
+    <WithRecord title={title} query={useField(route.params.fieldId)}>
+      {(field) => (
+        <WithRecord title={title} query={groupsQuery}>
+          {(groups) => <EditForm field={field} group={groups.find(({ id }) => id === field.groupId)?.name} />}
+        </WithRecord>
+      )}
+    </WithRecord>
+  );
 }

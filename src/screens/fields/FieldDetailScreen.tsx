@@ -1,5 +1,136 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/components/Button';
+import { Card, Section } from '@/components/Card';
+import { ButtonGrid } from '@/components/records/ButtonGrid';
+import { FieldRow } from '@/components/records/FieldRow';
+import { WithRecord } from '@/components/records/WithRecord';
+import { Fact, Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { ShapeOffer } from '@/components/ShapeOffer';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { insidePoint } from '@/core/geometry/inside';
+import type { Field } from '@/core/records';
+import { useField, useFieldSummary, usePartSummaries } from '@/hooks/useFields';
+import { useGroups } from '@/hooks/useGroups';
+import type { ScreenProps } from '@/navigation/routes';
+import { ActivityLog } from './ActivityLog';
+import { DeleteFieldQuestion } from './DeleteFieldQuestion';
+import { FieldPhotos, FieldReminders } from './FieldSections';
+import { WeatherCard } from './WeatherCard';
 
-export function FieldDetailScreen(): ReactNode {
-  return null;
+interface Props {
+  field: Field;
+  navigation: ScreenProps<'FieldDetail'>['navigation'];
+}
+
+function Actions({ field: { id: fieldId, name, shape }, navigation }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ButtonGrid>
+      <Button
+        kind="secondary"
+        icon="draw-polygon"
+        label={t('field.editGeometry')}
+        onPress={() => navigation.navigate('EditGeometry', { fieldId })}
+        testID="edit-geometry"
+      />
+      {shape.type !== 'line' && (
+        <Button
+          kind="secondary"
+          icon="cut"
+          label={t('field.split')}
+          onPress={() => navigation.navigate('Split', { fieldId })}
+          testID="split"
+        />
+      )}
+      <Button
+        kind="secondary"
+        icon="location-arrow"
+        label={t('field.navigate')}
+        onPress={() => navigation.navigate('Navigate', { target: { ...insidePoint(shape), name } })}
+        testID="navigate"
+      />
+      <Button
+        icon="share-alt"
+        label={t('field.export')}
+        onPress={() => navigation.navigate('Export', { fieldId })}
+        testID="export"
+      />
+    </ButtonGrid>
+  );
+}
+
+function FieldPage({ field, navigation }: Props): ReactNode {
+  const { id: fieldId, name, notes } = field;
+  const { t } = useTranslation();
+  const parts = usePartSummaries(fieldId).data ?? [];
+  const parent = useFieldSummary(field.parentId).data;
+  const group = useGroups().data?.find(({ id }) => id === field.groupId);
+  const [deleting, setDeleting] = useState(false);
+  const keep = (): void => setDeleting(false);
+
+  return (
+    <Screen
+      title={name}
+      action={
+        <IconButton
+          icon="pen"
+          label={t('field.edit')}
+          onPress={() => navigation.navigate('EditField', { fieldId })}
+          testID="edit-field"
+        />
+      }
+    >
+      <ShapeOffer field={field} />
+      <Actions field={field} navigation={navigation} />
+      {parent && (
+        <Row
+          icon="level-up-alt"
+          title={t('field.partOf', { name: parent.name })}
+          onPress={() => navigation.push('FieldDetail', { fieldId: parent.id })}
+        />
+      )}
+      {(group || notes !== '') && (
+        <Card>
+          {group && <Fact label={t('group.title')} value={group.name} testID="field-group" />}
+          {notes !== '' && <Text selectable>{notes}</Text>}
+        </Card>
+      )}
+      {parts.length > 0 && (
+        <Section title={t('field.parts')}>
+          {parts.map((part) => (
+            <FieldRow
+              key={part.id}
+              field={{ ...part, parentName: null }}
+              onPress={() => navigation.push('FieldDetail', { fieldId: part.id })}
+            />
+          ))}
+        </Section>
+      )}
+      <FieldPhotos fieldId={fieldId} />
+      <ActivityLog fieldId={fieldId} />
+      <FieldReminders fieldId={fieldId} />
+      <WeatherCard field={field} />
+      <Button
+        kind="danger"
+        icon="trash"
+        label={t('common.delete')}
+        onPress={() => setDeleting(true)}
+        testID="delete-field"
+      />
+      <Sheet title={t('field.deleteTitle', { name })} visible={deleting} onClose={keep}>
+        <DeleteFieldQuestion fieldId={fieldId} onDeleted={navigation.goBack} onCancel={keep} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+export function FieldDetailScreen({ navigation, route }: ScreenProps<'FieldDetail'>): ReactNode {
+  return (
+    <WithRecord title={useTranslation().t('field.title')} query={useField(route.params.fieldId)}>
+      {(field) => <FieldPage key={field.id} field={field} navigation={navigation} />}
+    </WithRecord>
+  );
 }

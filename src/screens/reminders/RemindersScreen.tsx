@@ -1,5 +1,48 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { ReminderRow } from '@/components/records/ReminderRow';
+import { Screen } from '@/components/Screen';
+import type { Reminder } from '@/core/records';
+import { useDoneReminders, useOpenReminders } from '@/hooks/useReminders';
+import type { ScreenProps } from '@/navigation/routes';
+import { AlertsOffBanner } from './AlertsOffBanner';
 
-export function RemindersScreen(): ReactNode {
-  return null;
+const toRow = (reminder: Reminder): ReactNode => <ReminderRow key={reminder.id} reminder={reminder} />;
+
+export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactNode {
+  const { t } = useTranslation();
+  const { query, showMore } = useDoneReminders();
+  const done = query.data ?? [];
+  return (
+    <Screen
+      title={t('reminder.list')}
+      footer={
+        <Button
+          icon="plus"
+          label={t('reminder.add')}
+          onPress={() => navigation.navigate('ReminderEditor', {})}
+          testID="add-reminder"
+        />
+      }
+    >
+      <Loaded query={useOpenReminders()}>
+        {(open) =>
+          open.length === 0 ? (
+            <EmptyState icon="bell" title={t(done.length > 0 ? 'dashboard.noTasks' : 'reminder.empty')} />
+          ) : (
+            <>
+              <AlertsOffBanner />
+              {open.map(toRow)}
+            </>
+          )
+        }
+      </Loaded>
+      {done.length > 0 && <Section title={t('common.done')}>{done.map(toRow)}</Section>}
+      {showMore && <Button kind="quiet" label={t('record.showMore')} onPress={showMore} />}
+    </Screen>
+  );
 }

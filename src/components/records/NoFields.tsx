@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStartMeasuring } from '@/hooks/useStartMeasuring';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { MODE_ICONS } from '../modeIcons';
+
+/** The three ways to a first field. */
+export function NoFields(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const start = useStartMeasuring();
+  return (
+    <EmptyState icon="seedling" title={t('fields.empty')} hint={t('fields.emptyHint')}>
+      <Button
+        kind="secondary"
+        icon={MODE_ICONS.walk}
+        label={t('mode.walk')}
+        onPress={() => start('walk')}
+        testID="start-walk"
+      />
+      <Button
+        kind="secondary"
+        icon={MODE_ICONS.tap}
+        label={t('dashboard.tapOnMap')}
+        onPress={() => start('tap')}
+        testID="start-tap"
+      />
+      <Button
+        kind="secondary"
+        icon="file-import"
+        label={t('common.import')}
+        onPress={() => navigation.navigate('Import')}
+        testID="start-import"
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pickFromGallery } from '@/services/photos/pictures';
+import { showFailure } from '@/store/notice';
+import { Button } from '../Button';
+import { CameraSheet } from '../camera/CameraSheet';
+import { ButtonGrid } from './ButtonGrid';
+
+/** Pictures from the camera or the gallery. */
+export function PhotoButtons({ onPictures, busy }: { onPictures(uris: string[]): void; busy?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const [cameraOpen, setCameraOpen] = useState(false);
+  const openGallery = (): void =>
+    void pickFromGallery().then((uris) => uris.length > 0 && onPictures(uris), showFailure);
+  return (
+    <>
+      <ButtonGrid>
+        <Button
+          kind="secondary"
+          icon="camera"
+          label={t('photo.camera')}
+          busy={busy}
+          onPress={() => setCameraOpen(true)}
+          testID="photo-camera"
+        />
+        <Button
+          kind="secondary"
+          icon="images"
+          label={t('photo.gallery')}
+          busy={busy}
+          onPress={openGallery}
+          testID="photo-gallery"
+        />
+      </ButtonGrid>
+      <CameraSheet
+        visible={cameraOpen}
+        onClose={() => setCameraOpen(false)}
+        onCapture={({ uri }) => onPictures([uri])}
+      />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ActivityType, Reminder } from '@/core/records';
+import type { IconName } from '../Icon';
+
+export const WORK_ICONS: Record<ActivityType | Reminder['type'], IconName> = {
+  sowing: 'seedling',
+  irrigation: 'tint',
+  spraying: 'spray-can',
+  harvest: 'tractor',
+  cost: 'coins',
+  payment: 'money-bill-wave',
+  other: 'clipboard-list',
+};

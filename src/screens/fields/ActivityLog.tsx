@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card, Section } from '@/components/Card';
+import { Loaded } from '@/components/Loaded';
+import { WORK_ICONS } from '@/components/records/workIcons';
+import { Fact, Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { Activity } from '@/core/records';
+import { useActivities, useSpending } from '@/hooks/useActivities';
+import { useDates } from '@/hooks/useDates';
+import { useFigures } from '@/hooks/useFigures';
+import { useSettings } from '@/store/settings';
+
+export function ActivityLog({ fieldId }: { fieldId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const figures = useFigures();
+  const currency = useSettings((settings) => settings.currencySymbol);
+  const { query, showMore } = useActivities(fieldId);
+  const money = (paise: number): string => `${currency}${figures.fixed(paise / 100, paise % 100 ? 2 : 0)}`;
+
+  function detailOf({ date, quantity, quantityUnit, description }: Activity): string {
+    const measure = [quantity !== null && figures.exact(quantity, 2).text, quantityUnit].filter(Boolean).join(' ');
+    return [dates.date(date), measure, description].filter(Boolean).join(' · ');
+  }
+
+  return (
+    <Section title={t('activity.list')}>
+      <Loaded query={useSpending(fieldId)}>
+        {(spending) => (
+          <Card>
+            <Text tone="muted">{t('activity.total')}</Text>
+            <Text size="heading" testID="total-spent">
+              {money(spending.reduce((total, { paise }) => total + paise, 0))}
+            </Text>
+            {spending.length > 1 &&
+              spending.map(({ type, paise }) => <Fact key={type} label={t(`work.${type}`)} value={money(paise)} />)}
+          </Card>
+        )}
+      </Loaded>
+      <Button
+        kind="secondary"
+        icon="plus"
+        label={t('activity.add')}
+        onPress={() => navigation.navigate('ActivityEditor', { fieldId })}
+        testID="add-activity"
+      />
+      <Loaded query={query}>
+        {(activities) =>
+          activities.map((activity) => (
+            <Row
+              key={activity.id}
+              icon={WORK_ICONS[activity.type]}
+              title={[t(`work.${activity.type}`), activity.amountPaise !== null && money(activity.amountPaise)]
+                .filter(Boolean)
+                .join(' · ')}
+              detail={detailOf(activity)}
+              onPress={() => navigation.navigate('ActivityEditor', { fieldId, activityId: activity.id })}
+              testID="activity-row"
+            />
+          ))
+        }
+      </Loaded>
+      {showMore && <Button kind="quiet" label={t('record.showMore')} onPress={showMore} />}
+    </Section>
+  );
+}

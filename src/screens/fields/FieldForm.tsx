@@ -1,0 +1,37 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactNode } from 'react';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { FormField } from '@/components/FormField';
+import { optionalText, requiredName } from '@/components/records/textRules';
+import { LIMITS } from '@/core/limits';
+import type { FieldDetails } from '@/hooks/useFields';
+import { GroupField, groupRule } from './GroupField';
+
+/** `pictures` are the photos of a field that is not stored yet. */
+type Values = FieldDetails & { pictures: string[] };
+export type FieldFormState = UseFormReturn<Values, unknown, Values>;
+
+export function useFieldForm(details: FieldDetails): FieldFormState {
+  const { t } = useTranslation();
+  const schema = v.object({
+    name: requiredName(t, LIMITS.fieldNameLength),
+    notes: optionalText(t, LIMITS.fieldNotesLength),
+    group: groupRule(t),
+    pictures: v.array(v.string()),
+  });
+  return useForm({ resolver: valibotResolver(schema), defaultValues: { ...details, pictures: [] as string[] } });
+}
+
+export function FieldInputs({ form: { control } }: { form: FieldFormState }): ReactNode {
+  const { t } = useTranslation();
+  const { field: group, fieldState } = useController({ control, name: 'group' });
+  return (
+    <>
+      <FormField control={control} name="name" label={t('common.name')} testID="field-name" />
+      <GroupField value={group.value} onChange={group.onChange} error={fieldState.error?.message} />
+      <FormField control={control} name="notes" label={t('common.notes')} multiline testID="field-notes" />
+    </>
+  );
+}

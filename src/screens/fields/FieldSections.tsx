@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { Loaded } from '@/components/Loaded';
+import { PhotoButtons } from '@/components/records/PhotoButtons';
+import { PhotoGrid } from '@/components/records/PhotoGrid';
+import { ReminderRow } from '@/components/records/ReminderRow';
+import { useAddPhotos, usePhotos } from '@/hooks/usePhotos';
+import { useOpenReminders } from '@/hooks/useReminders';
+
+interface Props {
+  fieldId: string;
+}
+
+export function FieldPhotos({ fieldId }: Props): ReactNode {
+  const add = useAddPhotos();
+  return (
+    <Section title={useTranslation().t('photo.list')}>
+      <Loaded query={usePhotos(fieldId)}>{(photos) => <PhotoGrid photos={photos} />}</Loaded>
+      <PhotoButtons
+        busy={add.isPending}
+        onPictures={(uris) => add.mutate({ fieldId, photos: uris.map((uri) => ({ uri })) })}
+      />
+    </Section>
+  );
+}
+
+export function FieldReminders({ fieldId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('reminder.list')}>
+      <Loaded query={useOpenReminders()}>
+        {(reminders) =>
+          reminders
+            .filter((reminder) => reminder.fieldId === fieldId)
+            .map((reminder) => <ReminderRow key={reminder.id} reminder={{ ...reminder, fieldName: null }} />)
+        }
+      </Loaded>
+      <Button
+        kind="secondary"
+        icon="plus"
+        label={t('reminder.add')}
+        onPress={() => navigation.navigate('ReminderEditor', { fieldId })}
+        testID="add-reminder"
+      />
+    </Section>
+  );
+}

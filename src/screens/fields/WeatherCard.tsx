@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card, Section } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Loaded } from '@/components/Loaded';
+import { Text } from '@/components/Text';
+import type { ForecastDay, Sky } from '@/core/forecast';
+import type { Field } from '@/core/records';
+import { useDates } from '@/hooks/useDates';
+import { useFigures } from '@/hooks/useFigures';
+import { useStartOf } from '@/hooks/useStartOf';
+import { useWeather } from '@/hooks/useWeather';
+import { SPACE } from '@/theme';
+
+const SKY_ICONS: Record<Sky, IconName> = {
+  clear: 'sun',
+  cloud: 'cloud-sun',
+  fog: 'smog',
+  drizzle: 'cloud-rain',
+  rain: 'cloud-showers-heavy',
+  showers: 'cloud-sun-rain',
+  snow: 'snowflake',
+  thunder: 'bolt',
+};
+
+const degrees = (celsius: number | null): string => (celsius === null ? '–' : `${Math.round(celsius)}°`);
+
+function Day({ day: { date, sky, highC, lowC, rainMm, rainChance, windKmh } }: { day: ForecastDay }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const figures = useFigures();
+  const chance = rainChance === null ? '' : ` (${rainChance}%)`;
+  const details = [
+    sky && t(`sky.${sky}`),
+    rainMm !== null && t('weather.rain', { mm: figures.fixed(rainMm, rainMm % 1 ? 1 : 0) }) + chance,
+    windKmh !== null && t('weather.wind', { speed: Math.round(windKmh) }),
+  ];
+  return (
+    <View style={styles.day} testID="weather-day">
+      <View style={styles.icon}>{sky && <Icon name={SKY_ICONS[sky]} tone="accentText" />}</View>
+      <View style={styles.lines}>
+        <View style={styles.top}>
+          <Text bold>{`${dates.weekday(date)}, ${dates.date(date)}`}</Text>
+          <Text bold ltr>{`${degrees(highC)} / ${degrees(lowC)}`}</Text>
+        </View>
+        <Text size="caption" tone="muted">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+function Age({ fetchedAt }: { fetchedAt: string }): ReactNode {
+  const { t } = useTranslation();
+  const minutes = Math.ceil((useStartOf('minute') - Date.parse(fetchedAt)) / 60_000);
+  const hours = Math.floor(minutes / 60);
+  let age: string = t('weather.age.now');
+  if (hours >= 48) age = t('weather.age.day', { n: Math.floor(hours / 24) });
+  else if (hours >= 1) age = t('weather.age.hour', { n: hours });
+  else if (minutes >= 1) age = t('weather.age.minute', { n: minutes });
+  return (
+    <Text tone="muted" testID="weather-age">
+      {age}
+    </Text>
+  );
+}
+
+export function WeatherCard({ field }: { field: Field }): ReactNode {
+  const { t } = useTranslation();
+  const query = useWeather(field);
+  return (
+    <Section title={t('weather.title')}>
+      <Loaded query={query}>
+        {({ forecast, fault }) => (
+          <>
+            {fault && (
+              <Banner text={t(`weather.${fault}`)} icon="wifi" testID="weather-fault">
+                <Button
+                  kind="secondary"
+                  label={t('common.retry')}
+                  busy={query.isFetching}
+                  onPress={() => void query.refetch()}
+                  testID="weather-retry"
+                />
+              </Banner>
+            )}
+            {forecast && (
+              <Card>
+                <Age fetchedAt={forecast.fetchedAt} />
+                {forecast.days.map((day) => (
+                  <Day key={day.date} day={day} />
+                ))}
+                <Text size="caption" tone="muted">
+                  {t('weather.credit')}
+                </Text>
+              </Card>
+            )}
+          </>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  icon: { width: 28, alignItems: 'center' },
+  lines: { flex: 1 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.s },
+});

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { openSettingsPage } from '@/hooks/useLocation';
+import { requestAlertAccess, useAlertAccess } from '@/hooks/useReminders';
+
+/** Nothing while notifications are allowed. */
+export function AlertsOffBanner(): ReactNode {
+  const { t } = useTranslation();
+  const access = useAlertAccess().data;
+  if (!access || access === 'granted') return null;
+  return (
+    <Banner text={t('reminder.alertsOffHint')} icon="bell-slash" testID="alerts-off">
+      {access === 'unasked' ? (
+        <Button label={t('reminder.allow')} onPress={requestAlertAccess} />
+      ) : (
+        <Button kind="secondary" label={t('common.openSettings')} onPress={() => openSettingsPage('app')} />
+      )}
+    </Banner>
+  );
+}
