@@ -85,7 +85,7 @@ export async function deleteParts(db: Db, parentId: string): Promise<void> {
   await db.runAsync('DELETE FROM fields WHERE parentId = ?', parentId);
 }
 
-const BELONGINGS = ['parts', 'points', 'activities', 'reminders', 'photos'] as const;
+export const BELONGINGS = ['parts', 'points', 'activities', 'reminders', 'photos'] as const;
 export type Belongings = Record<(typeof BELONGINGS)[number], number>;
 
 /** What deleting the field would take with it. */

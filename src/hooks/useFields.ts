@@ -18,9 +18,9 @@ import { deleteWithPhotos, saveWithPhotos } from '@/services/photos/album';
 import { useDbMutation, useDbQuery } from './queries';
 import { useLongList, type LongList } from './useLongList';
 
-/** Null for a field that has been deleted. */
-export function useField(id: string): UseQueryResult<Field | null> {
-  return useDbQuery(['field', id], (db) => getField(db, id));
+/** Null for no field, and for one that has been deleted. */
+export function useField(id: string | null): UseQueryResult<Field | null> {
+  return useDbQuery(['field', id], async (db) => (id ? getField(db, id) : null));
 }
 
 export function useFieldSummary(id: string | null): UseQueryResult<FieldSummary | null> {

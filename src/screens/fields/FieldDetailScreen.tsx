@@ -7,6 +7,7 @@ import { FieldRow } from '@/components/records/FieldRow';
 import { WithRecord } from '@/components/records/WithRecord';
 import { Fact, Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { ShapeFacts } from '@/components/ShapeFacts';
 import { ShapeOffer } from '@/components/ShapeOffer';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -17,7 +18,8 @@ import { useGroups } from '@/hooks/useGroups';
 import type { ScreenProps } from '@/navigation/routes';
 import { ActivityLog } from './ActivityLog';
 import { DeleteFieldQuestion } from './DeleteFieldQuestion';
-import { FieldPhotos, FieldReminders } from './FieldSections';
+import { FieldMap } from './FieldMap';
+import { FieldPhotos, FieldPoints, FieldReminders } from './FieldSections';
 import { WeatherCard } from './WeatherCard';
 
 interface Props {
@@ -63,7 +65,7 @@ function Actions({ field: { id: fieldId, name, shape }, navigation }: Props): Re
 }
 
 function FieldPage({ field, navigation }: Props): ReactNode {
-  const { id: fieldId, name, notes } = field;
+  const { id: fieldId, name, notes, shape } = field;
   const { t } = useTranslation();
   const parts = usePartSummaries(fieldId).data ?? [];
   const parent = useFieldSummary(field.parentId).data;
@@ -83,6 +85,8 @@ function FieldPage({ field, navigation }: Props): ReactNode {
         />
       }
     >
+      <FieldMap field={field} />
+      <ShapeFacts shape={shape} testID="field-area-m2" />
       <ShapeOffer field={field} />
       <Actions field={field} navigation={navigation} />
       {parent && (
@@ -110,6 +114,7 @@ function FieldPage({ field, navigation }: Props): ReactNode {
         </Section>
       )}
       <FieldPhotos fieldId={fieldId} />
+      <FieldPoints fieldId={fieldId} />
       <ActivityLog fieldId={fieldId} />
       <FieldReminders fieldId={fieldId} />
       <WeatherCard field={field} />

@@ -6,8 +6,10 @@ import { Section } from '@/components/Card';
 import { Loaded } from '@/components/Loaded';
 import { PhotoButtons } from '@/components/records/PhotoButtons';
 import { PhotoGrid } from '@/components/records/PhotoGrid';
+import { PointRow } from '@/components/records/PointRow';
 import { ReminderRow } from '@/components/records/ReminderRow';
 import { useAddPhotos, usePhotos } from '@/hooks/usePhotos';
+import { usePoints } from '@/hooks/usePoints';
 import { useOpenReminders } from '@/hooks/useReminders';
 
 interface Props {
@@ -22,6 +24,25 @@ export function FieldPhotos({ fieldId }: Props): ReactNode {
       <PhotoButtons
         busy={add.isPending}
         onPictures={(uris) => add.mutate({ fieldId, photos: uris.map((uri) => ({ uri })) })}
+      />
+    </Section>
+  );
+}
+
+export function FieldPoints({ fieldId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('point.list')}>
+      <Loaded query={usePoints(fieldId)}>
+        {(points) => points.map((point) => <PointRow key={point.id} point={point} />)}
+      </Loaded>
+      <Button
+        kind="secondary"
+        icon="plus"
+        label={t('point.add')}
+        onPress={() => navigation.navigate('PointEditor', { fieldId })}
+        testID="add-point"
       />
     </Section>
   );

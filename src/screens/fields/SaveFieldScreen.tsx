@@ -5,6 +5,7 @@ import { IconButton } from '@/components/Button';
 import { Editor } from '@/components/records/Editor';
 import { PhotoButtons } from '@/components/records/PhotoButtons';
 import { Tile, Tiles } from '@/components/records/PhotoGrid';
+import { ShapeFacts } from '@/components/ShapeFacts';
 import { Text } from '@/components/Text';
 import { useCreateField } from '@/hooks/useFields';
 import type { ScreenProps } from '@/navigation/routes';
@@ -49,6 +50,7 @@ export function SaveFieldScreen({ navigation, route }: ScreenProps<'SaveField'>)
         </Tiles>
       )}
       <PhotoButtons onPictures={(uris) => choose([...new Set([...chosen, ...uris])])} />
+      <ShapeFacts shape={shape} testID="save-area-m2" />
     </Editor>
   );
 }

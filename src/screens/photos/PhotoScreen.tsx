@@ -1,5 +1,58 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, useWindowDimensions } from 'react-native';
+import { Card } from '@/components/Card';
+import { DeleteButton } from '@/components/records/DeleteButton';
+import { FieldSelect } from '@/components/records/FieldPicker';
+import { WithRecord } from '@/components/records/WithRecord';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { formatDecimal } from '@/core/geometry/coordinates';
+import type { Photo } from '@/core/records';
+import { useDates } from '@/hooks/useDates';
+import { useDeletePhoto, useMovePhoto, usePhoto, usePhotoUri } from '@/hooks/usePhotos';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function PhotoScreen(): ReactNode {
-  return null;
+const SHARE_OF_HEIGHT = 0.6;
+
+function PhotoPage({ photo, onRemoved }: { photo: Photo; onRemoved(): void }): ReactNode {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const uri = usePhotoUri(photo);
+  const height = useWindowDimensions().height * SHARE_OF_HEIGHT;
+  const move = useMovePhoto();
+  const remove = useDeletePhoto();
+  const { id, fieldId, lat, lon, address, takenAt } = photo;
+  return (
+    <Screen
+      title={t('photo.title')}
+      action={<DeleteButton remove={() => remove.mutateAsync(id)} onRemoved={onRemoved} />}
+    >
+      <Image
+        source={uri ? { uri } : undefined}
+        resizeMode="contain"
+        style={{ height }}
+        aria-label={t('photo.title')}
+        testID="photo"
+      />
+      <Card>
+        <Text bold>{dates.dateTime(takenAt)}</Text>
+        {lat !== null && lon !== null && (
+          <Text ltr selectable>
+            {formatDecimal({ lat, lon })}
+          </Text>
+        )}
+        {!!address && <Text tone="muted">{address}</Text>}
+      </Card>
+      <FieldSelect fieldId={fieldId} onChange={(chosen) => move.mutate({ id, fieldId: chosen })} />
+    </Screen>
+  );
+}
+
+export function PhotoScreen({ navigation, route }: ScreenProps<'Photo'>): ReactNode {
+  return (
+    <WithRecord title={useTranslation().t('photo.title')} query={usePhoto(route.params.photoId)}>
+      {(photo) => <PhotoPage photo={photo} onRemoved={navigation.goBack} />}
+    </WithRecord>
+  );
 }

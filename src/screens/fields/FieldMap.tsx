@@ -1,0 +1,17 @@
+import { useMemo, type ReactNode } from 'react';
+import { ShapeMap } from '@/components/map/ShapeMap';
+import type { Field } from '@/core/records';
+import { useParts } from '@/hooks/useFields';
+import { usePoints } from '@/hooks/usePoints';
+
+/** The field with its parts and points of interest. */
+export function FieldMap({ field: { id, shape } }: { field: Field }): ReactNode {
+  const points = usePoints(id).data;
+  const parts = useParts(id).data;
+  const pins = useMemo(
+    () => points?.map(({ id, lat, lon, name }) => ({ id, at: { lat, lon }, label: name })),
+    [points],
+  );
+  const shapes = useMemo(() => parts?.map((part) => part.shape), [parts]);
+  return <ShapeMap shape={shape} pins={pins} parts={shapes} />;
+}
