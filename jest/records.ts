@@ -1,0 +1,15 @@
+import { inTransaction, withDb } from '@/db/connection';
+import { insertFields } from '@/db/fields';
+
+export const circle = (radiusM = 10, centre = { lat: 23.02512, lon: 72.57139 }) => ({
+  type: 'circle',
+  centre,
+  radiusM,
+});
+
+export const newField = (name, more = {}) => ({ name, notes: '', source: 'tap', shape: circle(), ...more });
+
+export const addField = async (name, more = {}) =>
+  (await inTransaction((db) => insertFields(db, [newField(name, more)])))[0];
+
+export const column = async (sql) => (await withDb((db) => db.getAllAsync(sql))).map((row) => Object.values(row)[0]);

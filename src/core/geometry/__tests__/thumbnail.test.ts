@@ -1,0 +1,20 @@
+import { thumbnailPath } from '../thumbnail';
+
+const path = (...pairs: number[][]) => pairs.map(([lat, lon]) => ({ lat, lon }));
+
+test('a square at 60° north, twice as wide in degrees, is drawn square and north up', () => {
+  const vertices = path([60, 10], [60, 10.002], [60.001, 10.002], [60.001, 10]);
+  expect(thumbnailPath({ type: 'polygon', vertices, holes: [] })).toBe('M0 100L100 100L100 0L0 0Z');
+});
+
+test('a line across the 180° meridian is short, open and centred', () => {
+  expect(thumbnailPath({ type: 'line', vertices: path([0, 179.999], [0, -179.999]) })).toBe('M0 50L100 50');
+});
+
+test('a ring of 50,000 points makes a short path', () => {
+  const vertices = Array.from({ length: 50_000 }, (_, i) => ({
+    lat: Math.sin(i / 7958) / 100,
+    lon: Math.cos(i / 7958) / 100,
+  }));
+  expect(thumbnailPath({ type: 'polygon', vertices, holes: [] }).length).toBeLessThan(300);
+});
