@@ -19,17 +19,18 @@ function move(map: MapController, from: Pixel, to: Pixel, zoomBy: number, moving
 
 function gridGestures(map: MapController): ComposedGesture {
   const settle = (): void => map.report.camera(map.view(), false);
-  let last = { x: 0, y: 0, numberOfPointers: 0 };
+  // An object, because the worklet compiler gives each gesture callback its own copy of a variable.
+  const last = { x: 0, y: 0, numberOfPointers: 0 };
 
   const pan = Gesture.Pan()
     .runOnJS(true)
     .minDistance(TAP_SLOP)
     .averageTouches(true)
-    .onBegin((touch) => (last = touch))
+    .onBegin((touch) => Object.assign(last, touch))
     .onUpdate((touch) => {
       // The fingers' middle jumps when one lands or lifts.
       if (touch.numberOfPointers === last.numberOfPointers) move(map, last, touch, 0, true);
-      last = touch;
+      Object.assign(last, touch);
     })
     .onEnd(settle);
   const pinch = Gesture.Pinch()

@@ -1,15 +1,15 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, type DerivedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Pixel } from '@/core/geometry/viewport';
+import { pixelGap, type Pixel } from '@/core/geometry/viewport';
 import { tickHaptic } from '@/services/device/feedback';
 import { MAP_INK, TOUCH_SIZE } from '@/theme';
 import { adjustable } from '../adjustable';
 import { Icon, type IconName } from '../Icon';
 import type { MapController } from './controller';
+import { Draggable } from './Draggable';
 
 /** A finger that only rests on a handle trembles by less than this. */
 const TREMBLE = 2;
@@ -48,54 +48,47 @@ export function Grip({ map, position, onMove, onRelease, onStep, ...look }: Prop
     onRelease(moved);
     map.hold(false);
   };
-  // A pan's own translation leaves out the first pixels, so absolute positions are used.
-  const follow = (touch: { absoluteX: number; absoluteY: number }): void => {
+  const onDown = (finger: Pixel): void => {
+    'worklet';
+    grab.set({ finger, from: position.get(), moved: false });
+    scheduleOnRN(hold);
+  };
+  const onDrag = (finger: Pixel): void => {
     'worklet';
     const held = grab.get();
-    if (!held) return;
-    const x = touch.absoluteX - held.finger.x;
-    const y = touch.absoluteY - held.finger.y;
-    if (!held.moved && Math.hypot(x, y) < TREMBLE) return;
+    if (!held || (!held.moved && pixelGap(held.finger, finger) < TREMBLE)) return;
     if (!held.moved) grab.set({ ...held, moved: true });
-    onMove({ x: held.from.x + x, y: held.from.y + y }, held.from);
+    onMove({ x: held.from.x + finger.x - held.finger.x, y: held.from.y + finger.y - held.finger.y }, held.from);
+  };
+  const onUp = (): void => {
+    'worklet';
+    const held = grab.get();
+    grab.set(null);
+    if (held) scheduleOnRN(release, held.moved);
   };
 
-  const pan = Gesture.Pan()
-    .withTestId(look.testID ?? 'handle')
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((touch) => {
-      'worklet';
-      grab.set({ finger: { x: touch.absoluteX, y: touch.absoluteY }, from: position.get(), moved: false });
-      scheduleOnRN(hold);
-    })
-    .onStart(follow)
-    .onUpdate(follow)
-    .onFinalize(() => {
-      'worklet';
-      const held = grab.get();
-      grab.set(null);
-      if (held) scheduleOnRN(release, held.moved);
-    });
+  // A handle that goes while it is held, as on a change of mode by another finger, must not leave the map locked.
+  useEffect(() => () => void (grab.get() && map.hold(false)), [grab, map]);
 
   const placed = useAnimatedStyle(() => ({
     transform: [{ translateX: position.get().x }, { translateY: position.get().y }],
   }));
 
   return (
-    <GestureDetector gesture={pan}>
-      <Animated.View
-        style={[styles.target, placed]}
-        testID={look.testID}
-        {...adjustable({ t, label: look.label, value: look.value, onStep, onPress: () => onRelease(false) })}
-      >
-        <View style={[styles.casing, look.small && styles.small]}>
-          <View style={[styles.knob, look.selected && styles.selected]}>
-            {look.icon && <Icon name={look.icon} size={13} color={MAP_INK.casing} />}
-          </View>
+    <Draggable
+      onDown={onDown}
+      onDrag={onDrag}
+      onUp={onUp}
+      style={[styles.target, placed]}
+      testID={look.testID}
+      {...adjustable({ t, label: look.label, value: look.value, onStep, onPress: () => onRelease(false) })}
+    >
+      <View style={[styles.casing, look.small && styles.small]}>
+        <View style={[styles.knob, look.selected && styles.selected]}>
+          {look.icon && <Icon name={look.icon} size={13} color={MAP_INK.casing} />}
         </View>
-      </Animated.View>
-    </GestureDetector>
+      </View>
+    </Draggable>
   );
 }
 
