@@ -7,7 +7,7 @@ import type { Polygon } from '@/core/geometry/types';
 import type { Field } from '@/core/records';
 import { usePartSummaries } from '@/hooks/useFields';
 import { useFigures } from '@/hooks/useFigures';
-import { useReshape } from '@/hooks/useReshape';
+import { useReplaceShape } from '@/hooks/useSplit';
 import { describeReason } from '@/services/files/messages';
 import { showNotice } from '@/store/notice';
 import { Banner } from './Banner';
@@ -18,7 +18,7 @@ import { Fact } from './Row';
 function CircleOffer({ fieldId, shape, ringM2 }: { fieldId: string } & Required<ShapeOffers>['circle']): ReactNode {
   const { t } = useTranslation();
   const figures = useFigures();
-  const reshape = useReshape(fieldId);
+  const reshape = useReplaceShape(fieldId);
   const [asking, setAsking] = useState(false);
   const changeM2 = measureShape(shape).areaM2 - ringM2;
   const sign = changeM2 < 0 ? '−' : '+';
@@ -48,7 +48,7 @@ function CircleOffer({ fieldId, shape, ringM2 }: { fieldId: string } & Required<
 
 function AreaOffer({ fieldId, area }: { fieldId: string; area: Polygon }): ReactNode {
   const { t } = useTranslation();
-  const reshape = useReshape(fieldId);
+  const reshape = useReplaceShape(fieldId);
 
   function accept(): void {
     const checked = checkOrMend(area);

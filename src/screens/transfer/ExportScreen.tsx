@@ -1,5 +1,91 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import type { IconName } from '@/components/Icon';
+import { Loaded } from '@/components/Loaded';
+import { useMap } from '@/components/map/controller';
+import { ShapeMap } from '@/components/map/ShapeMap';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import type { Field } from '@/core/records';
+import { useExport, useFieldCount } from '@/hooks/useExport';
+import { useField } from '@/hooks/useFields';
+import type { ScreenProps } from '@/navigation/routes';
+import { FILE_TYPES, type ExportFormat } from '@/services/files/types';
+import { useColors } from '@/theme';
 
-export function ExportScreen(): ReactNode {
-  return null;
+const FORMATS: [ExportFormat, IconName][] = [
+  ['pdf', 'file-pdf'],
+  ['kml', 'globe-asia'],
+  ['kmz', 'images'],
+  ['geojson', 'draw-polygon'],
+  ['csv', 'table'],
+];
+
+function FormatRows({ field, snapshot }: { field?: Field; snapshot?(): Promise<string | null> }): ReactNode {
+  const { t } = useTranslation();
+  const { accent } = useColors();
+  const { mutate, isPending, variables } = useExport(field, snapshot);
+  return FORMATS.map(([format, icon]) => {
+    const working = isPending && variables === format;
+    return (
+      <Row
+        key={format}
+        icon={icon}
+        title={FILE_TYPES[format].label}
+        detail={t(working ? 'export.working' : `export.about.${format}`)}
+        trailing={working ? <ActivityIndicator color={accent} aria-label={t('export.working')} /> : undefined}
+        onPress={() => isPending || mutate(format)}
+        testID={`export-${format}`}
+      />
+    );
+  });
+}
+
+function OneField({ fieldId }: { fieldId: string }): ReactNode {
+  const map = useMap();
+  return (
+    <Loaded query={useField(fieldId)}>
+      {(field) => (
+        <>
+          <Text size="title">{field.name}</Text>
+          <ShapeMap shape={field.shape} map={map} />
+          <FormatRows field={field} snapshot={map.snapshot} />
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+function AllFields({ onImport }: { onImport(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Loaded query={useFieldCount()}>
+      {(count) =>
+        count ? (
+          <>
+            <Text size="title">{t('export.allFields', { n: count })}</Text>
+            <FormatRows />
+          </>
+        ) : (
+          <EmptyState icon="file-export" title={t('export.none')}>
+            <Button label={t('common.import')} onPress={onImport} />
+          </EmptyState>
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): ReactNode {
+  const { t } = useTranslation();
+  const { fieldId } = route.params;
+  return (
+    <Screen title={t('export.title')}>
+      {fieldId ? <OneField fieldId={fieldId} /> : <AllFields onImport={() => navigation.replace('Import')} />}
+    </Screen>
+  );
 }

@@ -42,6 +42,17 @@ test('two rows are a line, and one is a lone point', async () => {
   expect([sizes(report), report.points]).toEqual([[['Road', 50]], 1]);
 });
 
+test('degrees, minutes and seconds are read, with their bare quote marks', async () => {
+  const [{ shape }] = (await read(csv(`A,18°30'36"S,73°45'W`, `A,18°30'S,73°45'36"W`))).fields;
+  expect(shape).toEqual({
+    type: 'line',
+    vertices: [
+      { lat: -18.51, lon: -73.75 },
+      { lat: -18.5, lon: -73.76 },
+    ],
+  });
+});
+
 test('a column of point numbers undoes a sort', async () => {
   const report = await read(['name,lat,lon,point', ...[2, 0, 1, 3].map((i) => `${A[i]},${i}`)].join('\n'));
   expect(sizes(report)).toEqual([['खेत', 10_000]]);
@@ -49,7 +60,7 @@ test('a column of point numbers undoes a sort', async () => {
 
 test.each([
   ['notNumber', 'खेत,n/a,74'],
-  ['notNumber', 'खेत,,74'],
+  ['badRow', 'खेत,,74'],
   ['notNumber', 'खेत,20 E,74'],
   ['notDegrees', 'खेत,200,74'],
   ['badRow', 'खेत,20'],

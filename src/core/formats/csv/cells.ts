@@ -1,5 +1,5 @@
 import { wktToGeoJSON } from '@terraformer/wkt';
-import { toLatinDigits } from '@/core/units/digits';
+import { parseCoordinates } from '@/core/geometry/coordinates';
 import { faultyPart, PartError, readPart } from '../faults';
 import { readParts } from '../geojson/geometry';
 import { gridNamed } from '../positions';
@@ -17,16 +17,15 @@ export function unguardText(cell: string): string {
 }
 
 /** Degrees have no thousands, so a comma in them is always the decimal mark. */
-export function readDegrees(cell: string, hemispheres: 'NS' | 'EW'): number {
-  const plain = Number(cell || NaN);
-  if (cell.trim() && !Number.isNaN(plain)) return plain;
-  const text = toLatinDigits(cell.normalize('NFKC'))
-    .replace(/[\s°]|^'/g, '')
-    .toUpperCase();
-  const [, before, number, after] = /^([NSEW]?)([+-]?\d+(?:[.,]\d+)?(?:E[+-]?\d+)?)([NSEW]?)$/.exec(text) ?? [];
-  if (!number || !hemispheres.includes(before + after)) throw new PartError('notNumber', cell.trim());
-  const value = Number(number.replace(',', '.'));
-  return before + after === hemispheres[1] ? -Math.abs(value) : value;
+export function readDegrees(cell: string, axis: 'lat' | 'lon'): number {
+  const text = cell.trim().replace(',', '.');
+  const plain = Number(text || NaN);
+  if (!Number.isNaN(plain)) return plain;
+  // The other angle has its letter, so that a letter of the wrong axis is refused rather than swapped.
+  const angle = text.replace(/^'/, '');
+  const parsed = parseCoordinates(axis === 'lat' ? `${angle};0E` : `0N;${angle}`);
+  if (!parsed.ok) throw new PartError(text ? 'notNumber' : 'badRow', cell.trim());
+  return parsed.value[axis];
 }
 
 export function readWkt(cell: string): Part[] {

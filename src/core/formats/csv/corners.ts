@@ -132,7 +132,7 @@ export class CornerGroups {
     if (damaged || cells.length <= Math.max(lat, lon)) throw new PartError('badRow');
     checkPointCount(group.corners.length);
     return {
-      position: degrees(readDegrees(cells[lon], 'EW'), readDegrees(cells[lat], 'NS')),
+      position: degrees(readDegrees(cells[lon], 'lon'), readDegrees(cells[lat], 'lat')),
       ring: cells[ring]?.trim() || '0',
       order: Number(cells[order]?.trim() || NaN),
     };
