@@ -2,18 +2,20 @@ import type { Polygon, Shape } from '@/core/geometry/types';
 import type { Field } from '@/core/records';
 import type { Db } from './connection';
 import { getPartSummaries } from './fieldLists';
-import { BELONGINGS, deleteParts, insertFields, updateFieldShape } from './fields';
+import { deleteParts, insertFields, updateFieldShape } from './fields';
 
 export interface NewPart {
   name: string;
   shape: Polygon;
 }
 
+const RECORD_TABLES = ['points', 'activities', 'reminders', 'photos'] as const;
+
 /** Removes a field's parts, and theirs. What was recorded on them moves to the field. */
 async function mergeParts(db: Db, id: string): Promise<void> {
   for (const part of await getPartSummaries(db, id)) {
     await mergeParts(db, part.id);
-    for (const table of BELONGINGS.filter((name) => name !== 'parts')) {
+    for (const table of RECORD_TABLES) {
       await db.runAsync(`UPDATE ${table} SET fieldId = ? WHERE fieldId = ?`, [id, part.id]);
     }
   }

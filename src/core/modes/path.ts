@@ -12,6 +12,8 @@ import { type History, record, redo, startHistory, undo } from './history';
 import { insertPoint, makeSketch, movePoint, removePoint, type Sketch } from './sketch';
 import { judgeFix, type Recorder, type WalkFix } from './walk';
 
+export type LoopAreas = Omit<LoopRemoval, 'ring'>;
+
 /** Tap, Walk and Distance, a saved shape being edited, and the cut of a split, all share this state machine. */
 export interface PathState {
   type: 'polygon' | 'line';
@@ -26,7 +28,7 @@ export interface PathState {
   recorder: Recorder;
   walked: boolean;
   /** What the last event came to, where the user should be told. */
-  notice: { fault: ShapeFault } | Omit<LoopRemoval, 'ring'> | null;
+  notice: { fault: ShapeFault } | LoopAreas | null;
 }
 
 export type PathEvent =
@@ -110,10 +112,16 @@ function stepBack({ history, isSaved }: PathState): History<Sketch> {
   return undo({ past: [removePoint(present, present.track.count - 1)], present, future });
 }
 
+/** What Remove loops would do to a sketch, or null if it would keep nothing. */
+export function previewLoops({ track }: Sketch, holesM2: number): LoopRemoval | null {
+  const removal = removeLoops(trackPoints(track));
+  return removal.keptM2 ? { ...removal, keptM2: Math.max(0, removal.keptM2 - holesM2) } : null;
+}
+
 function dropLoops(state: PathState): PathState {
-  const { ring, keptM2, droppedM2 } = removeLoops(trackPoints(state.history.present.track));
-  if (!keptM2) return { ...state, notice: { fault: 'zeroArea' } };
-  const notice = { keptM2: keptM2 - state.holesM2, droppedM2 };
+  const removal = previewLoops(state.history.present, state.holesM2);
+  if (!removal) return { ...state, notice: { fault: 'zeroArea' } };
+  const { ring, ...notice } = removal;
   return { ...commit(pause(state, 'user'), makeSketch(ring, true)), notice };
 }
 

@@ -8,7 +8,8 @@ const STEADY_LAG = { withinMs: 1000, forMs: 3000 };
 
 export interface WalkFix extends LatLon {
   accuracyM: number | null;
-  timeMs: number;
+  /** Milliseconds since 1970. */
+  time: number;
 }
 
 export type Recorder =
@@ -38,13 +39,13 @@ export function judgeFix(
 ): { recorder: Recorder; take: boolean } {
   if (recorder.status !== 'recording') return { recorder, take: false };
   const take = isAccurateEnough(fix.accuracyM) && (!previous || distanceM(previous, fix) >= WALK_RULE.minStepM);
-  if (fix.timeMs >= recorder.sinceMs) return { recorder, take };
+  if (fix.time >= recorder.sinceMs) return { recorder, take };
 
   const { early } = recorder;
-  const lagMs = nowMs - fix.timeMs;
+  const lagMs = nowMs - fix.time;
   if (!early || Math.abs(lagMs - early.lagMs) > STEADY_LAG.withinMs) {
     return { recorder: { ...recorder, early: { lagMs, arrivedMs: nowMs } }, take: false };
   }
   if (nowMs - early.arrivedMs < STEADY_LAG.forMs) return { recorder, take: false };
-  return { recorder: { status: 'recording', sinceMs: fix.timeMs }, take };
+  return { recorder: { status: 'recording', sinceMs: fix.time }, take };
 }

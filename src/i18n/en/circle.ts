@@ -35,7 +35,5 @@ export const circle = {
   'circle.larger': 'Larger radius',
   'circle.smaller': 'Smaller radius',
   'circle.typeIt': 'Tap to type',
-  'shape.radiusTooSmall': 'The radius must be at least 0.1 m.',
-  'shape.radiusTooLarge': 'The radius can be at most 100 km.',
   'circle.result': 'Radius {{radius}}, area {{area}}',
 } as const;

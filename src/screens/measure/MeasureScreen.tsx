@@ -7,6 +7,7 @@ import { useMeasureMode } from '@/store/measureMode';
 import { CircleOverlay } from './circle/CircleOverlay';
 import { CirclePanel } from './circle/CirclePanel';
 import { ModeSwitch } from './ModeSwitch';
+import { PathModeOverlay, PathModePanel } from './path/PathMode';
 import { useRememberedMap } from './useRememberedMap';
 
 /** One map for every mode. A mode is an overlay on the map and a panel under it, which share its draft. */
@@ -18,14 +19,18 @@ export function MeasureScreen(): ReactNode {
   return (
     <Screen tab layout="full">
       <ModeSwitch mode={mode} />
-      <MapFrame map={map}>{mode === 'circle' && <CircleOverlay map={map} slot={mode} />}</MapFrame>
-      {mode === 'circle' && (
+      <MapFrame map={map}>
+        {mode === 'circle' ? <CircleOverlay map={map} slot={mode} /> : <PathModeOverlay map={map} mode={mode} />}
+      </MapFrame>
+      {mode === 'circle' ? (
         <CirclePanel
           map={map}
           slot={mode}
           finishLabel={t('draft.finish')}
           onFinish={(shape) => navigation.navigate('SaveField', { shape, source: 'tap', slot: mode })}
         />
+      ) : (
+        <PathModePanel map={map} mode={mode} />
       )}
     </Screen>
   );

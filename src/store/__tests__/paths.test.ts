@@ -7,7 +7,7 @@ import { NEW_PATHS, sendToPath, usePaths } from '../paths';
 import { resetStores, restoreStores } from '../stored';
 
 const walk = (event: PathEvent) => sendToPath('walk', NEW_PATHS.walk, event);
-const step = (i: number) => walk({ type: 'fix', fix: { ...place([3 * i, i % 2]), accuracyM: 5, timeMs: 1 }, nowMs: 1 });
+const step = (i: number) => walk({ type: 'fix', fix: { ...place([3 * i, i % 2]), accuracyM: 5, time: 1 }, nowMs: 1 });
 const walked = () => trackPoints(usePaths.getState().walk!.history.present.track);
 const storedKeys = async () => [...(await stateTable.readState()).keys()].filter((key) => key.startsWith('path/'));
 

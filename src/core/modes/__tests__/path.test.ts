@@ -15,9 +15,9 @@ import {
 
 const play = (state: PathState, ...events: PathEvent[]): PathState => events.reduce(reducePath, state);
 const taps = (points: string): PathEvent[] => path(points).map((at) => ({ type: 'tap', at, slopM: 1 }));
-const fix = (at: LatLon, { accuracyM = 5 as number | null, timeMs = 1000, nowMs = 1000 } = {}): PathEvent => ({
+const fix = (at: LatLon, { accuracyM = 5 as number | null, time = 1000, nowMs = 1000 } = {}): PathEvent => ({
   type: 'fix',
-  fix: { ...at, accuracyM, timeMs },
+  fix: { ...at, accuracyM, time },
   nowMs,
 });
 const fixes = (points: string): PathEvent[] => path(points).map((at) => fix(at));
@@ -94,16 +94,16 @@ describe('walking', () => {
   it('takes nothing before Start or while paused, nor a fix left over from the pause', () => {
     expect(countOf(play(startPath('polygon'), ...fixes('0,0')))).toBe(0);
     const paused = play(walking, ...fixes('0,0 10,0'), { type: 'pause', by: 'user' }, ...fixes('30,0 60,0'));
-    const resumed = play(paused, { type: 'start', nowMs: 9000 }, fix(place([50, 0]), { timeMs: 8000, nowMs: 9100 }));
+    const resumed = play(paused, { type: 'start', nowMs: 9000 }, fix(place([50, 0]), { time: 8000, nowMs: 9100 }));
     expect(countOf(resumed)).toBe(2);
-    expect(countOf(play(resumed, fix(place([60, 0]), { timeMs: 9500, nowMs: 9600 })))).toBe(3);
+    expect(countOf(play(resumed, fix(place([60, 0]), { time: 9500, nowMs: 9600 })))).toBe(3);
   });
 
   it('records on a phone whose clock is an hour fast, but never from one stale fix given again and again', () => {
     const started = play(startPath('line'), { type: 'start', nowMs: 3_600_000 });
     const seconds = [0, 1, 2, 3, 4, 5];
-    const live = seconds.map((s) => fix(place([3 * s, 0]), { timeMs: 1000 * s, nowMs: 3_600_000 + 1000 * s }));
-    const stale = seconds.map((s) => fix(place([0, 0]), { timeMs: 0, nowMs: 3_600_000 + 1000 * s }));
+    const live = seconds.map((s) => fix(place([3 * s, 0]), { time: 1000 * s, nowMs: 3_600_000 + 1000 * s }));
+    const stale = seconds.map((s) => fix(place([0, 0]), { time: 0, nowMs: 3_600_000 + 1000 * s }));
     expect([countOf(play(started, ...live)), countOf(play(started, ...stale))]).toEqual([3, 0]);
   });
 

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { AreaFigure, BigFigure, SquareMetres } from '@/components/Readout';
+import { Text } from '@/components/Text';
+import type { Line, Polygon } from '@/core/geometry/types';
+import { finishPath, readPath } from '@/core/modes/path';
+import type { FieldSource } from '@/core/records';
+import { useFigures } from '@/hooks/useFigures';
+import { SPACE } from '@/theme';
+import { Panel } from '../Panel';
+import { usePathDraft, type PathScene } from './scene';
+
+function Figure({ label, testID, children }: { label: string; testID?: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.figure}>
+      <Text size="caption" tone="muted">
+        {label}
+      </Text>
+      {testID ? (
+        <Text bold testID={testID}>
+          {children}
+        </Text>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+interface Props extends PathScene {
+  finishLabel: string;
+  onFinish(shape: Polygon | Line, source: FieldSource): void;
+  /** Controls under the figures. */
+  children?: ReactNode;
+}
+
+/** The live figures of a boundary or line, and the button that finishes it. */
+export function PathPanel({ finishLabel, onFinish, children, ...scene }: Props): ReactNode {
+  const { t } = useTranslation();
+  const figures = useFigures();
+  const [state, send] = usePathDraft(scene);
+  const { areaM2, perimeterM, lengthM, count, canFinish } = readPath(state);
+  const isArea = state.type === 'polygon';
+
+  function finish(): void {
+    send({ type: 'pause', by: 'user' });
+    const shape = finishPath(state);
+    if (shape.ok) onFinish(shape.value, state.walked ? 'walk' : 'tap');
+    else send({ type: 'refuse', fault: shape.fault });
+  }
+
+  return (
+    <Panel map={scene.map}>
+      <View style={styles.headline}>
+        {isArea ? (
+          <AreaFigure areaM2={areaM2} testID="readout-area" />
+        ) : (
+          <BigFigure number={figures.distanceNumber(lengthM)} unit={figures.distanceLabel()} testID="readout-length" />
+        )}
+        <Button label={finishLabel} disabled={!canFinish} onPress={finish} style={styles.finish} testID="finish" />
+      </View>
+      <View style={styles.figures}>
+        {isArea && (
+          <Figure label={t('figure.area')}>
+            <SquareMetres areaM2={areaM2} testID="readout-area-m2" />
+          </Figure>
+        )}
+        <Figure label={t(isArea ? 'figure.perimeter' : 'figure.length')} testID="readout-perimeter">
+          {figures.distance(isArea ? perimeterM : lengthM)}
+        </Figure>
+        <Figure label={t('path.points')} testID="readout-points">
+          {figures.fixed(count, 0)}
+        </Figure>
+      </View>
+      {children}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.s },
+  finish: { minWidth: 88, maxWidth: '45%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.m },
+  figure: { flexGrow: 1 },
+});

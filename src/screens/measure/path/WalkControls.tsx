@@ -1,0 +1,97 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { LocationPrompt } from '@/components/LocationPrompt';
+import type { MapController } from '@/components/map/controller';
+import { canUndoPath } from '@/core/modes/path';
+import { isAccurateEnough } from '@/core/modes/walk';
+import { useFigures } from '@/hooks/useFigures';
+import { requestLocationAccess } from '@/hooks/useLocation';
+import { i18n } from '@/i18n';
+import { showFailure, showNotice } from '@/store/notice';
+import { NEW_PATHS } from '@/store/paths';
+import { isRecording, type Signal, type WalkSlot } from '@/store/walking';
+import { SPACE } from '@/theme';
+import { usePathDraft } from './scene';
+import { useWalkerOnMap, useWalkSignal } from './useWalkSignal';
+
+function AccuracyBanner({ signal }: { signal: Signal }): ReactNode {
+  const { t } = useTranslation();
+  const figures = useFigures();
+  const look = { icon: 'satellite-dish', testID: 'walk-accuracy' } as const;
+  if (signal === 'finding') return <Banner {...look} text={t('location.finding')} />;
+  if (signal === 'lost' || signal.accuracyM === null)
+    return <Banner {...look} tone="error" text={t('walk.noSignal')} />;
+  const distance = figures.roughDistance(signal.accuracyM);
+  if (isAccurateEnough(signal.accuracyM)) return <Banner {...look} text={t('location.accuracy', { distance })} />;
+  return <Banner {...look} tone="error" text={t('walk.weak', { distance })} />;
+}
+
+const MAIN_BUTTON = {
+  idle: { action: 'start', icon: 'play' },
+  recording: { action: 'pause', icon: 'pause' },
+  paused: { action: 'resume', icon: 'play' },
+} as const;
+
+/** Start, Pause, Resume and the state of the GPS. Distance leaves the GPS alone until Start is pressed. */
+export function WalkControls({ map, slot }: { map: MapController; slot: WalkSlot }): ReactNode {
+  const { t } = useTranslation();
+  const [state, send] = usePathDraft({ slot, start: NEW_PATHS[slot] });
+  const { recorder } = state;
+  const recording = recorder.status === 'recording';
+  const [refused, setRefused] = useState(false);
+  const wanted = slot === 'walk' || recorder.status !== 'idle' || refused;
+  const { access, signal } = useWalkSignal(wanted);
+  const problem = wanted && access !== 'granted' ? access : undefined;
+
+  const isEmpty = state.history.present.track.count === 0;
+  useWalkerOnMap(map, wanted && typeof signal === 'object' ? signal : null, recording || (slot === 'walk' && isEmpty));
+
+  useEffect(() => {
+    if (problem) send({ type: 'pause', by: 'user' });
+  }, [problem, send]);
+  useFocusEffect(useCallback(() => () => isRecording(slot) && showNotice(i18n.t('walk.stillRecording')), [slot]));
+
+  async function start(): Promise<void> {
+    const granted = access === 'granted' || (await requestLocationAccess()) === 'granted';
+    setRefused(!granted);
+    if (granted) send({ type: 'start', nowMs: Date.now() });
+  }
+
+  const { action, icon } = MAIN_BUTTON[recorder.status];
+  const wasAway = recorder.status === 'paused' && recorder.by === 'background';
+  return (
+    <>
+      {problem && <LocationPrompt problem={problem} />}
+      <View style={styles.buttons}>
+        <Button
+          kind={recording ? 'secondary' : 'primary'}
+          icon={icon}
+          label={t(`walk.${action}`)}
+          disabled={!!problem}
+          onPress={() => (recording ? send({ type: 'pause', by: 'user' }) : void start().catch(showFailure))}
+          style={styles.button}
+          testID={`walk-${action}`}
+        />
+        <Button
+          kind="secondary"
+          label={t('walk.undo')}
+          disabled={!canUndoPath(state)}
+          onPress={() => send({ type: 'undo' })}
+          style={styles.button}
+          testID="walk-undo"
+        />
+      </View>
+      {wasAway && <Banner icon="pause" text={t('walk.pausedAway')} testID="walk-away" />}
+      {wanted && access === 'granted' && <AccuracyBanner signal={signal} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: SPACE.s },
+  button: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { Drawing, Ink } from '@/components/map/drawings';
+import { lastPoint, pointAt, trackPoints, type Stretch, type Track } from '@/core/geometry/track';
+import type { LatLon } from '@/core/geometry/types';
+
+/** A fill has to be redrawn whole on every change, so a boundary longer than this is only outlined. */
+const MOST_FILLED_POINTS = 500;
+const MOST_MARKS = 12;
+
+const drawn = new WeakMap<Stretch, Drawing>();
+
+/** A line for each stretch. One that has not changed gives the same object, which the map does not draw again. */
+export function lineDrawings({ stretches }: Track, ink: Ink): Drawing[] {
+  return stretches.map((stretch, index) => {
+    const id = `stretch${index}`;
+    let drawing = drawn.get(stretch);
+    if (drawing?.id !== id)
+      drawn.set(stretch, (drawing = { id, ink, shape: { type: 'line', vertices: stretch.line } }));
+    return drawing;
+  });
+}
+
+/** What makes a line a boundary: its fill, its closing edge, and a mark on each crossing. */
+export function ringDrawings(track: Track, holes: LatLon[][], crossings: readonly LatLon[]): Drawing[] {
+  const first = pointAt(track, 0);
+  const last = lastPoint(track);
+  if (!first || !last || track.count < 3) return [];
+  const fill: Drawing[] =
+    track.count > MOST_FILLED_POINTS
+      ? []
+      : [{ id: 'fill', ink: 'fill', shape: { type: 'polygon', vertices: trackPoints(track), holes } }];
+  return [
+    ...fill,
+    { id: 'closing', ink: 'field', shape: { type: 'line', vertices: [last, first] } },
+    ...crossings.slice(-MOST_MARKS).map((at, index): Drawing => ({ id: `crossing${index}`, ink: 'alert', at })),
+  ];
+}

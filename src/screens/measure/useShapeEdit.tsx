@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { DiscardSheet } from '@/components/ConfirmSheet';
+import type { Shape } from '@/core/geometry/types';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useOnce } from '@/hooks/useOnce';
+import { useReplaceShape } from '@/hooks/useSplit';
+import { discardDraft } from '@/store/drafts';
+
+interface ShapeEdit {
+  save(shape: Shape): void;
+  /** Asks before changes are left behind. */
+  discardSheet: ReactNode;
+}
+
+/** How the editing of a saved shape ends: saved, or given up. */
+export function useShapeEdit(fieldId: string, changed: boolean): ShapeEdit {
+  const navigation = useNavigation();
+  const guard = useDiscardGuard(changed);
+  const replace = useReplaceShape(fieldId);
+  const once = useOnce();
+  const forget = (): void => discardDraft(`edit:${fieldId}`);
+
+  function leave(): void {
+    guard.release();
+    navigation.goBack();
+    forget();
+  }
+
+  return {
+    // Saving removes a field's parts, which an unchanged shape must not cost.
+    save: (shape) => once.run(async () => changed && replace.mutateAsync(shape), leave),
+    discardSheet: <DiscardSheet guard={guard} onDiscard={forget} />,
+  };
+}

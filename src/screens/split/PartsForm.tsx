@@ -1,0 +1,99 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+import { Button } from '@/components/Button';
+import { DiscardSheet } from '@/components/ConfirmSheet';
+import { FormField } from '@/components/FormField';
+import { requiredName } from '@/components/records/textRules';
+import { Text } from '@/components/Text';
+import { measureShape } from '@/core/geometry/shape';
+import type { Polygon } from '@/core/geometry/types';
+import { LIMITS } from '@/core/limits';
+import type { Field } from '@/core/records';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFigures } from '@/hooks/useFigures';
+import { useOnce } from '@/hooks/useOnce';
+import { useSplitField } from '@/hooks/useSplit';
+import { SPACE } from '@/theme';
+
+const PARTS = ['first', 'second'] as const;
+
+/** "North plot/2", as land records number a subdivision. A long name is shortened to make room. */
+function partName(fieldName: string, part: number): string {
+  const suffix = `/${part}`;
+  return [...fieldName].slice(0, LIMITS.fieldNameLength - suffix.length).join('') + suffix;
+}
+
+interface Props {
+  field: Field;
+  /** Null until the line makes two parts. The form stays, so that the map keeps its size and the names are kept. */
+  parts: [Polygon, Polygon] | null;
+}
+
+export function PartsForm({ field, parts }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const figures = useFigures();
+  const name = requiredName(t, LIMITS.fieldNameLength);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { first: partName(field.name, 1), second: partName(field.name, 2) },
+    resolver: valibotResolver(v.object({ first: name, second: name })),
+  });
+  const guard = useDiscardGuard(formState.isDirty || parts !== null);
+  const split = useSplitField(field);
+  const once = useOnce();
+
+  const save = handleSubmit((names) => {
+    if (!parts) return;
+    once.run(
+      () => split.mutateAsync(parts.map((shape, i) => ({ name: names[PARTS[i]], shape }))),
+      () => {
+        guard.release();
+        navigation.goBack();
+      },
+    );
+  });
+
+  return (
+    <>
+      <View style={styles.parts}>
+        {PARTS.map((part, i) => {
+          const areaM2 = parts && measureShape(parts[i]).areaM2;
+          return (
+            <View key={part} style={styles.part}>
+              <FormField
+                control={control}
+                name={part}
+                label={t('split.part', { n: i + 1 })}
+                testID={`part-name-${i + 1}`}
+              />
+              <Text size="title" testID={`part-area-${i + 1}`}>
+                {areaM2 === null ? '–' : figures.area(areaM2)}
+              </Text>
+              <Text size="small" tone="muted" testID={`part-area-m2-${i + 1}`}>
+                {areaM2 === null ? '–' : figures.area(areaM2, 'm2')}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+      <Button
+        label={t('common.save')}
+        disabled={!parts}
+        busy={once.busy}
+        onPress={() => void save()}
+        testID="save-split"
+      />
+      <DiscardSheet guard={guard} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', gap: SPACE.s },
+  part: { flex: 1 },
+});

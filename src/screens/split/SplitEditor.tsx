@@ -1,0 +1,62 @@
+import { useEffect, useMemo, useReducer, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMap, useMapLayer } from '@/components/map/controller';
+import type { Drawing } from '@/components/map/drawings';
+import { MapFrame } from '@/components/map/MapFrame';
+import { MapHint } from '@/components/map/MapHint';
+import { insidePoint } from '@/core/geometry/inside';
+import { shapeOutline } from '@/core/geometry/shape';
+import { splitShape } from '@/core/geometry/split';
+import { trackPoints } from '@/core/geometry/track';
+import type { Circle, Polygon } from '@/core/geometry/types';
+import { reducePath, shownSketch, startPath } from '@/core/modes/path';
+import type { Field } from '@/core/records';
+import { Panel } from '../measure/Panel';
+import { MapWarning } from '../measure/path/MapWarning';
+import { lineDrawings } from '../measure/path/pathDrawings';
+import { PathTools } from '../measure/path/PathTools';
+import { PartsForm } from './PartsForm';
+
+const PART_INKS = ['field', 'second'] as const;
+
+interface Props {
+  field: Field;
+  shape: Polygon | Circle;
+}
+
+/** The user taps a line across the field, and sees the two parts or the reason why there are not two. */
+export function SplitEditor({ field, shape }: Props): ReactNode {
+  const { t } = useTranslation();
+  const map = useMap();
+  const [cut, send] = useReducer(reducePath, startPath('line'));
+  const { track } = shownSketch(cut);
+  const split = useMemo(() => splitShape(shape, trackPoints(track)), [shape, track]);
+  useEffect(() => map.fit(shapeOutline(shape)), [map, shape]);
+
+  const drawings = useMemo((): Drawing[] => {
+    if (!split.ok) return [{ id: 'whole', ink: 'field', shape }, ...lineDrawings(track, 'alert')];
+    const parts = split.value.flatMap((part, i): Drawing[] => [
+      { id: `part${i}`, ink: PART_INKS[i], shape: part },
+      { id: `name${i}`, ink: PART_INKS[i], at: insidePoint(part), label: String(i + 1) },
+    ]);
+    return [...parts, ...lineDrawings(track, 'alert')];
+  }, [shape, split, track]);
+  useMapLayer(map, 'split', drawings);
+
+  const fault = split.ok ? null : split.fault;
+  return (
+    <>
+      <MapFrame map={map}>
+        <PathTools map={map} state={cut} send={send} />
+        {fault === 'cutTooShort' ? (
+          <MapHint text={t('split.hint')} />
+        ) : (
+          fault && <MapWarning text={t(`split.${fault}`)} />
+        )}
+      </MapFrame>
+      <Panel map={map}>
+        <PartsForm field={field} parts={split.ok ? split.value : null} />
+      </Panel>
+    </>
+  );
+}
