@@ -2,7 +2,7 @@ import { fromLatLon } from 'utm';
 import type { LatLon } from './types';
 
 export interface UtmPosition {
-  /** The zone's number and latitude band, such as 43Q. */
+  /** The zone's number and hemisphere, such as 43N. A latitude band would label Kashmir "S". */
   zone: string;
   eastingM: number;
   northingM: number;
@@ -12,6 +12,6 @@ export interface UtmPosition {
 export function utmPosition({ lat, lon }: LatLon): UtmPosition | null {
   if (lat < -80 || lat > 84) return null;
   // The library would put 180° in a zone 61.
-  const { zoneNum, zoneLetter, easting, northing } = fromLatLon(lat, lon === 180 ? -180 : lon);
-  return { zone: `${zoneNum}${zoneLetter}`, eastingM: easting, northingM: northing };
+  const { zoneNum, easting, northing } = fromLatLon(lat, lon === 180 ? -180 : lon);
+  return { zone: `${zoneNum}${lat < 0 ? 'S' : 'N'}`, eastingM: easting, northingM: northing };
 }

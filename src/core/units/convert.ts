@@ -20,19 +20,3 @@ export function convertArea(value: number, from: AreaUnit, to: AreaUnit, sizes: 
 export function convertDistance(value: number, from: DistanceUnit, to: DistanceUnit): Converted {
   return converted((value * DISTANCE_UNIT_M[from]) / DISTANCE_UNIT_M[to]);
 }
-
-const SHORT_UNIT = { m: 'm', km: 'm', ft: 'ft', mi: 'ft', yd: 'yd' } as const;
-const LONG_UNIT = { m: 'km', km: 'km', ft: 'mi', mi: 'mi', yd: 'mi' } as const;
-const LONG_FROM_M = 10_000;
-
-/** A distance as finely as GPS knows it: whole metres, feet or yards, and kilometres or miles when it is far. */
-export function gpsDistance(
-  metres: number,
-  chosen: DistanceUnit,
-): { value: number; decimals: number; unit: DistanceUnit } {
-  const long = metres >= LONG_FROM_M;
-  const unit = (long ? LONG_UNIT : SHORT_UNIT)[chosen];
-  const value = metres / DISTANCE_UNIT_M[unit];
-  // Adding zero keeps an altitude just under sea level from reading "-0".
-  return long ? { value, decimals: 1, unit } : { value: Math.round(value) + 0, decimals: 0, unit };
-}

@@ -16,7 +16,6 @@ export const tools = {
   'tool.settings': 'Settings',
   'tool.settings.about': 'Language, units and theme',
 
-  'place.decimal': 'Latitude, longitude',
   'place.dms': 'Degrees, minutes, seconds',
   'place.utmZone': 'UTM zone',
   'place.easting': 'Easting',

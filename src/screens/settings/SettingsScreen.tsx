@@ -1,5 +1,85 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card, Section } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Fact } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { DEFAULT_BIGHA_M2, DEFAULT_MARLA_M2 } from '@/core/units/units';
+import { useEraseAll } from '@/hooks/useEraseAll';
+import { useSettingChoices } from '@/hooks/useSettingChoices';
+import { changeSettings, useSettings } from '@/store/settings';
+import { CurrencySetting } from './CurrencySetting';
+import { ChoiceRow } from './SettingRow';
+import { SizeSetting } from './SizeSetting';
+
+function EraseAll(): ReactNode {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const erase = useEraseAll();
+  const label = t('settings.erase');
+  return (
+    <>
+      <Button kind="danger" icon="trash" label={label} onPress={() => setAsking(true)} testID="erase-all" />
+      <ConfirmSheet
+        visible={asking}
+        title={label}
+        message={t('settings.eraseHint')}
+        confirmLabel={label}
+        busy={erase.isPending}
+        onConfirm={() => erase.mutate()}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const choices = useSettingChoices();
+  const { bighaState, bighaM2, marlaM2 } = useSettings();
+  return (
+    <Screen title={t('tool.settings')}>
+      <ChoiceRow icon="language" {...choices.language} />
+      <ChoiceRow icon="adjust" {...choices.theme} />
+
+      <Section title={t('settings.units')}>
+        <ChoiceRow icon="vector-square" {...choices.areaUnit} />
+        <ChoiceRow icon="ruler" {...choices.distanceUnit} />
+        <ChoiceRow icon="map" {...choices.bighaState} />
+        <SizeSetting
+          title={t('settings.bighaSize', { state: t(`state.${bighaState}`) })}
+          sizeM2={bighaM2[bighaState]}
+          defaultM2={DEFAULT_BIGHA_M2[bighaState]}
+          usualUnit="m2"
+          onChange={(m2) => changeSettings({ bighaM2: { ...bighaM2, [bighaState]: m2 } })}
+          testID="bigha-size"
+        />
+        <SizeSetting
+          title={t('settings.marlaSize')}
+          hint={t('settings.kanalHint')}
+          sizeM2={marlaM2}
+          defaultM2={DEFAULT_MARLA_M2}
+          usualUnit="ft2"
+          onChange={(m2) => changeSettings({ marlaM2: m2 })}
+          testID="marla-size"
+        />
+        <CurrencySetting />
+      </Section>
+
+      <Section title={t('settings.about')}>
+        <Card>
+          <Text>{t('app.disclaimer')}</Text>
+          <Fact label={t('settings.maps')} value="Google Maps" />
+          <Fact label={t('weather.title')} value="Open-Meteo.com" />
+          <Text size="caption" tone="muted">
+            {t('settings.machineTranslated')}
+          </Text>
+        </Card>
+      </Section>
+
+      <EraseAll />
+    </Screen>
+  );
 }

@@ -1,5 +1,89 @@
-import type { ReactNode } from 'react';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { CameraCapture } from '@/components/camera/CameraCapture';
+import { StampFooter, useStamper } from '@/components/camera/Stamp';
+import type { Picture } from '@/components/camera/types';
+import { LocationPrompt } from '@/components/LocationPrompt';
+import { FieldSelect } from '@/components/records/FieldPicker';
+import { PhotoGrid } from '@/components/records/PhotoGrid';
+import { PAGE_CONTENT, Screen } from '@/components/Screen';
+import { formatDecimal } from '@/core/geometry/coordinates';
+import type { NewPhoto } from '@/core/records';
+import { useAddress } from '@/hooks/useAddress';
+import { useDates } from '@/hooks/useDates';
+import { useLiveFix } from '@/hooks/useLiveFix';
+import { useAddPhotos, usePhotos } from '@/hooks/usePhotos';
+import { useStartOf } from '@/hooks/useStartOf';
+import type { ScreenProps } from '@/navigation/routes';
+import { pickFromGallery } from '@/services/photos/pictures';
+import { dropCachedPicture } from '@/services/photos/storage';
+import { showFailure, showNotice } from '@/store/notice';
+import { TYPE } from '@/theme';
 
-export function GeotagCameraScreen(): ReactNode {
-  return null;
+const RECENT_PHOTOS = 3;
+
+export function GeotagCameraScreen({ route }: ScreenProps<'GeotagCamera'>): ReactNode {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const dates = useDates();
+  const minute = useStartOf('minute');
+  const [fieldId, setFieldId] = useState(route.params.fieldId ?? null);
+  const { fix, problem } = useLiveFix();
+  const address = useAddress(fix);
+  const { stamp, easel } = useStamper();
+  const addPhotos = useAddPhotos();
+  const recent = usePhotos(fieldId).data?.slice(0, RECENT_PHOTOS) ?? [];
+
+  // Leaving would take the easel, and the photo with it.
+  usePreventRemove(easel !== null, () => {});
+
+  const footerAt = (time: Date): string[] => [
+    ...(fix ? [formatDecimal(fix), address ?? t('geotag.noAddress')] : [t('geotag.noFix')]),
+    dates.dateTime(time),
+  ];
+
+  function save(photos: NewPhoto[]): void {
+    if (photos.length === 0) return;
+    const onSuccess = (): void => showNotice(t(fieldId ? 'place.saved' : 'place.savedUnfiled'));
+    addPhotos.mutate({ fieldId, photos }, { onSuccess });
+  }
+
+  async function capture(picture: Picture): Promise<void> {
+    const now = new Date();
+    const uri = await stamp(picture, footerAt(now)).finally(() => dropCachedPicture(picture.uri));
+    save([{ uri, lat: fix?.lat, lon: fix?.lon, address, takenAt: now.toISOString(), stamped: true }]);
+  }
+
+  // A gallery photo was taken at some other time and place, so it gets no stamp.
+  const addFromGallery = (): unknown =>
+    pickFromGallery().then((uris) => save(uris.map((uri) => ({ uri }))), showFailure);
+
+  return (
+    <Screen title={t('tool.geotag')} layout="list">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {problem && problem !== 'noSignal' && <LocationPrompt problem={problem} />}
+        {focused && (
+          <CameraCapture onCapture={capture}>
+            <StampFooter lines={footerAt(new Date(minute))} fontSize={TYPE.body} />
+          </CameraCapture>
+        )}
+        <FieldSelect fieldId={fieldId} onChange={setFieldId} />
+        <Button
+          kind="secondary"
+          icon="images"
+          label={t('photo.gallery')}
+          busy={addPhotos.isPending}
+          onPress={addFromGallery}
+          testID="geotag-gallery"
+        />
+        <PhotoGrid photos={recent} />
+      </ScrollView>
+      {easel}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { ...PAGE_CONTENT, flexGrow: 1 } });

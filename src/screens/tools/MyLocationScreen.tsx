@@ -1,5 +1,86 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Disclaimer } from '@/components/Disclaimer';
+import { ButtonGrid } from '@/components/records/ButtonGrid';
+import { Fact } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { formatDecimal, formatDms } from '@/core/geometry/coordinates';
+import { utmPosition } from '@/core/geometry/utmPosition';
+import { useAddress } from '@/hooks/useAddress';
+import { useCopy } from '@/hooks/useCopy';
+import { useFigures } from '@/hooks/useFigures';
+import { useLiveFix } from '@/hooks/useLiveFix';
+import type { Fix } from '@/services/location/fix';
+import { NoFix } from './NoFix';
+import { SavePointSheet } from './SavePointSheet';
+
+function PlaceFacts({ fix }: { fix: Fix }): ReactNode {
+  const { t } = useTranslation();
+  const { roughDistance } = useFigures();
+  const address = useAddress(fix);
+  const utm = utmPosition(fix);
+  const unavailable = t('place.unavailable');
+  // A grid reference names the metre that a point lies in, so it is cut and not rounded.
+  const gridMetres = (metres: number): string => `${Math.floor(metres)} ${t('unit.m')}`;
+  return (
+    <>
+      <Card>
+        <Text tone="muted">{t('coordinates.label')}</Text>
+        <Text size="title" ltr selectable testID="place-decimal">
+          {formatDecimal(fix)}
+        </Text>
+        <Fact label={t('place.dms')} value={formatDms(fix)} ltr testID="place-dms" />
+        <Fact
+          label={t('place.accuracy')}
+          value={fix.accuracyM === null ? unavailable : `±${roughDistance(fix.accuracyM)}`}
+          testID="place-accuracy"
+        />
+        <Fact
+          label={t('place.altitude')}
+          value={fix.altitudeM === null ? unavailable : roughDistance(fix.altitudeM)}
+          testID="place-altitude"
+        />
+        <Fact
+          label={t('place.address')}
+          value={address === undefined ? t('common.loading') : (address ?? unavailable)}
+          testID="place-address"
+        />
+      </Card>
+      <Card>
+        <Fact label={t('place.utmZone')} value={utm?.zone ?? unavailable} testID="place-zone" />
+        {utm && <Fact label={t('place.easting')} value={gridMetres(utm.eastingM)} testID="place-easting" />}
+        {utm && <Fact label={t('place.northing')} value={gridMetres(utm.northingM)} testID="place-northing" />}
+      </Card>
+      <Disclaimer />
+    </>
+  );
+}
 
 export function MyLocationScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { fix, problem } = useLiveFix();
+  const copy = useCopy();
+  const [toSave, setToSave] = useState<Fix | null>(null);
+
+  const footer = fix && (
+    <ButtonGrid>
+      <Button
+        kind="secondary"
+        icon="copy"
+        label={t('common.copy')}
+        onPress={() => copy(formatDecimal(fix))}
+        testID="place-copy"
+      />
+      <Button icon="map-marker-alt" label={t('place.save')} onPress={() => setToSave(fix)} testID="place-save" />
+    </ButtonGrid>
+  );
+  return (
+    <Screen title={t('tool.myLocation')} footer={footer}>
+      {fix ? <PlaceFacts fix={fix} /> : <NoFix problem={problem} />}
+      <SavePointSheet fix={toSave} onClose={() => setToSave(null)} />
+    </Screen>
+  );
 }

@@ -1,5 +1,84 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { wholeBearing } from '@/core/geometry/compass';
+import { formatDecimal } from '@/core/geometry/coordinates';
+import { bearingDeg, distanceM } from '@/core/geometry/sphere';
+import { DISTANCE_UNIT_M } from '@/core/units/units';
+import { useFigures } from '@/hooks/useFigures';
+import { useLiveFix } from '@/hooks/useLiveFix';
+import { useTarget, type Target } from '@/hooks/useTarget';
+import type { Figures } from '@/i18n/figures';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Fix } from '@/services/location/fix';
+import { Compass } from './Compass';
+import { NoFix } from './NoFix';
+import { TargetChoices } from './TargetChoices';
 
-export function NavigateScreen(): ReactNode {
-  return null;
+/** However rough the fix, nobody is told that they have arrived from farther than this. */
+const ARRIVED_WITHIN_M = 10;
+
+const FAR_M = 10_000;
+
+function wayToGo(metres: number, figures: Figures): string {
+  if (metres < FAR_M) return figures.roughDistance(metres);
+  const unit = figures.distanceUnit === 'm' || figures.distanceUnit === 'km' ? 'km' : 'mi';
+  return `${figures.fixed(metres / DISTANCE_UNIT_M[unit], 1)} ${figures.distanceLabel(unit)}`;
+}
+
+function Guidance({ fix, target }: { fix: Fix; target: Target }): ReactNode {
+  const { t } = useTranslation();
+  const figures = useFigures();
+  const metres = distanceM(fix, target);
+  const bearing = bearingDeg(fix, target);
+  const arrived = metres <= Math.min(fix.accuracyM ?? 0, ARRIVED_WITHIN_M);
+  return (
+    <>
+      <Text size="readout" centred testID="navigate-distance">
+        {wayToGo(metres, figures)}
+      </Text>
+      <Compass bearing={bearing} />
+      {arrived && <Banner icon="flag-checkered" text={t('navigate.arrived')} testID="navigate-arrived" />}
+      <Card>
+        <Fact label={t('navigate.bearing')} value={`${wholeBearing(bearing)}°`} ltr testID="navigate-bearing" />
+        {fix.accuracyM !== null && (
+          <Fact label={t('place.accuracy')} value={`±${figures.roughDistance(fix.accuracyM)}`} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+export function NavigateScreen({ route }: ScreenProps<'Navigate'>): ReactNode {
+  const { t } = useTranslation();
+  const { target, ...aim } = useTarget(route.params.target);
+  const { fix, problem } = useLiveFix();
+
+  if (!target) {
+    return (
+      <Screen title={t('field.navigate')}>
+        {problem && <NoFix problem={problem} />}
+        <TargetChoices {...aim} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={target.name}>
+      <Text tone="muted" centred ltr selectable testID="navigate-target">
+        {formatDecimal(target)}
+      </Text>
+      {fix ? <Guidance fix={fix} target={target} /> : <NoFix problem={problem} />}
+      <Button
+        kind="secondary"
+        label={t('navigate.change')}
+        onPress={() => aim.setTarget(undefined)}
+        testID="navigate-change"
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,50 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Section } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import { PhotoGrid } from '@/components/records/PhotoGrid';
+import { PointRow } from '@/components/records/PointRow';
+import { Screen } from '@/components/Screen';
+import { usePhotos } from '@/hooks/usePhotos';
+import { usePoints } from '@/hooks/usePoints';
+import type { ScreenProps } from '@/navigation/routes';
+import { FirstFew } from './FirstFew';
 
-export function UnfiledScreen(): ReactNode {
-  return null;
+/** The points and photos that belong to no field, newest first. */
+export function UnfiledScreen({ navigation }: ScreenProps<'Unfiled'>): ReactNode {
+  const { t } = useTranslation();
+  const points = usePoints(null);
+  const photos = usePhotos(null);
+  return (
+    <Screen title={t('tool.unfiled')}>
+      {points.data?.length === 0 && photos.data?.length === 0 && (
+        <EmptyState icon="map-marker-alt" title={t('unfiled.empty')} hint={t('unfiled.emptyHint')}>
+          <Button label={t('tool.myLocation')} onPress={() => navigation.navigate('MyLocation')} />
+          <Button kind="secondary" label={t('tool.geotag')} onPress={() => navigation.navigate('GeotagCamera', {})} />
+        </EmptyState>
+      )}
+      <Loaded query={points}>
+        {(all) =>
+          all.length > 0 && (
+            <Section title={t('point.list')}>
+              <FirstFew items={[...all].reverse()}>
+                {(shown) => shown.map((point) => <PointRow key={point.id} point={point} />)}
+              </FirstFew>
+            </Section>
+          )
+        }
+      </Loaded>
+      <Loaded query={photos}>
+        {(all) =>
+          all.length > 0 && (
+            <Section title={t('photo.list')}>
+              <FirstFew items={all}>{(shown) => <PhotoGrid photos={shown} />}</FirstFew>
+            </Section>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

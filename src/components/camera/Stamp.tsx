@@ -1,0 +1,86 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Image, PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { i18n } from '@/i18n';
+import { MAP_INK } from '@/theme';
+import { Directed } from '../Directed';
+import { Text } from '../Text';
+import type { Picture } from './types';
+
+const LONGEST_SIDE_PX = 2048;
+/** The footer's text is the picture's shorter side over this. */
+const TEXT_SHARE = 26;
+
+const CAPTURE = {
+  format: 'jpg',
+  quality: 0.95,
+  result: Platform.OS === 'web' ? 'data-uri' : 'tmpfile',
+  // Without it, iOS draws a view that is larger than the screen as a blank.
+  useRenderInContext: true,
+} as const;
+
+export function StampFooter({ lines, fontSize }: { lines: readonly string[]; fontSize: number }): ReactNode {
+  return (
+    <Directed style={[styles.footer, { padding: fontSize / 2 }]}>
+      {lines.map((line, index) => (
+        <Text key={index} bold={index === 0} allowFontScaling={false} style={[styles.line, { fontSize }]}>
+          {line}
+        </Text>
+      ))}
+    </Directed>
+  );
+}
+
+interface Job {
+  picture: Picture;
+  lines: readonly string[];
+  resolve(uri: string): void;
+  reject(error: unknown): void;
+}
+
+/** The picture over its footer, out of sight. A view is captured at its own size, so it is as large as the picture. */
+function Easel({ picture: { uri, width, height }, lines, resolve, reject }: Job): ReactNode {
+  const view = useRef<View>(null);
+  const scale = Math.min(1, LONGEST_SIDE_PX / Math.max(width, height)) / PixelRatio.get();
+  const size = { width: width * scale, height: height * scale };
+  // A loaded image is drawn in the next frame.
+  const capture = (): unknown => requestAnimationFrame(() => captureRef(view, CAPTURE).then(resolve, reject));
+  return (
+    <View style={styles.hidden} aria-hidden>
+      <View ref={view} collapsable={false} style={[styles.sheet, { width: size.width }]}>
+        <Image
+          source={{ uri }}
+          style={size}
+          resizeMethod="resize"
+          fadeDuration={0}
+          onLoad={capture}
+          onError={() => reject(new Error(i18n.t('photo.unreadable')))}
+        />
+        <StampFooter lines={lines} fontSize={Math.min(size.width, size.height) / TEXT_SHARE} />
+      </View>
+    </View>
+  );
+}
+
+interface Stamper {
+  /** Gives a copy of the picture, in the cache, with the lines burnt in under it. */
+  stamp(picture: Picture, lines: readonly string[]): Promise<string>;
+  /** To be rendered anywhere on the screen. Null between pictures. */
+  easel: ReactNode;
+}
+
+export function useStamper(): Stamper {
+  const [job, setJob] = useState<Job | null>(null);
+  return {
+    stamp: (picture, lines) =>
+      new Promise<string>((resolve, reject) => setJob({ picture, lines, resolve, reject })).finally(() => setJob(null)),
+    easel: job && <Easel {...job} />,
+  };
+}
+
+const styles = StyleSheet.create({
+  footer: { backgroundColor: MAP_INK.casing },
+  line: { color: MAP_INK.light },
+  hidden: { position: 'absolute', width: 1, height: 1, top: -1, overflow: 'hidden' },
+  sheet: { position: 'absolute', left: 0, top: 0, backgroundColor: MAP_INK.casing },
+});

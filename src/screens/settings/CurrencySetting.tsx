@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/TextField';
+import { changeSettings, useSettings } from '@/store/settings';
+import { FormRow } from './SettingRow';
+
+const SYMBOL_LENGTH = 8;
+
+function CurrencyForm({ symbol, onDone }: { symbol: string; onDone(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(symbol);
+  const currencySymbol = typed.trim();
+
+  function save(): void {
+    if (!currencySymbol) return;
+    changeSettings({ currencySymbol });
+    onDone();
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('settings.currency')}
+        hideLabel
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+        maxLength={SYMBOL_LENGTH}
+        autoCorrect={false}
+        error={currencySymbol ? undefined : t('settings.currencyNeeded')}
+        testID="currency-input"
+      />
+      <Button label={t('common.save')} disabled={!currencySymbol} onPress={save} testID="currency-save" />
+    </>
+  );
+}
+
+export function CurrencySetting(): ReactNode {
+  const { t } = useTranslation();
+  const symbol = useSettings((settings) => settings.currencySymbol);
+  return (
+    <FormRow icon="coins" title={t('settings.currency')} detail={symbol} testID="currency">
+      {(close) => <CurrencyForm symbol={symbol} onDone={close} />}
+    </FormRow>
+  );
+}

@@ -1,0 +1,73 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips } from '@/components/Chips';
+import { CoordinatesForm } from '@/components/CoordinatesForm';
+import { Loaded } from '@/components/Loaded';
+import { FieldChoices } from '@/components/records/FieldPicker';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { formatDecimal } from '@/core/geometry/coordinates';
+import { searchKey } from '@/core/names';
+import type { Point } from '@/core/records';
+import { useAllPoints } from '@/hooks/usePoints';
+import type { Target, Targeting } from '@/hooks/useTarget';
+import { FirstFew } from './FirstFew';
+
+const KIND_NAMES = { field: 'field.title', point: 'point.title', coordinates: 'navigate.coordinates' } as const;
+type Kind = keyof typeof KIND_NAMES;
+const KINDS = Object.keys(KIND_NAMES) as Kind[];
+
+function PointChoices({ points, onPick }: { points: Point[]; onPick(target: Target): void }): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const keys = useMemo(() => points.map(({ name }) => searchKey(name)), [points]);
+  const sought = searchKey(text);
+  const found = points.filter((_, index) => keys[index].includes(sought)).reverse();
+  return (
+    <>
+      <TextField label={t('common.name')} value={text} onChangeText={setText} inputMode="search" autoCorrect={false} />
+      {found.length === 0 && <Text tone="muted">{t('navigate.noPoints')}</Text>}
+      <FirstFew items={found}>
+        {(shown) =>
+          shown.map((point) => (
+            <Row
+              key={point.id}
+              icon="map-marker-alt"
+              title={point.name}
+              detail={formatDecimal(point)}
+              onPress={() => onPick(point)}
+              testID="target-point"
+            />
+          ))
+        }
+      </FirstFew>
+    </>
+  );
+}
+
+export function TargetChoices({ setTarget, aimAtField }: Omit<Targeting, 'target'>): ReactNode {
+  const { t } = useTranslation();
+  const [kind, setKind] = useState<Kind>('field');
+  const points = useAllPoints();
+  return (
+    <>
+      <Chips<Kind>
+        label={t('navigate.choose')}
+        options={KINDS}
+        value={kind}
+        nameOf={(option) => t(KIND_NAMES[option])}
+        onChange={setKind}
+        testID="target-kind"
+      />
+      {kind === 'field' && <FieldChoices onPick={({ id }) => aimAtField(id)} />}
+      {kind === 'point' && <Loaded query={points}>{(all) => <PointChoices points={all} onPick={setTarget} />}</Loaded>}
+      {kind === 'coordinates' && (
+        <CoordinatesForm
+          action={t('field.navigate')}
+          onSubmit={(at) => setTarget({ name: t('field.navigate'), ...at })}
+        />
+      )}
+    </>
+  );
+}

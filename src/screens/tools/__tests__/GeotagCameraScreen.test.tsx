@@ -1,0 +1,116 @@
+import { renderInApp } from '@jest-support/render';
+import { createStackNavigator } from '@react-navigation/stack';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Camera } from 'expo-camera';
+import { Image, PixelRatio } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { getAddress } from '@/services/address/getAddress';
+import { watchLiveFix } from '@/services/location/liveFix';
+import { saveWithPhotos } from '@/services/photos/album';
+import { useNotice } from '@/store/notice';
+import { GeotagCameraScreen } from '../GeotagCameraScreen';
+
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = require('react');
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn() },
+    CameraView({ ref, onCameraReady }) {
+      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'raw', width: 3000, height: 4000 }) }));
+      useEffect(() => void onCameraReady(), [onCameraReady]);
+      return null;
+    },
+  };
+});
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('@/services/permissions/location', () => ({ checkLocationAccess: async () => 'granted' }));
+jest.mock('@/services/location/liveFix', () => ({ watchLiveFix: jest.fn(() => () => {}) }));
+jest.mock('@/services/address/getAddress', () => ({ getAddress: jest.fn() }));
+jest.mock('@/services/photos/album', () => ({ saveWithPhotos: jest.fn(async () => ({ photoIds: [] })) }));
+jest.mock('@/services/photos/pictures', () => ({ pickFromGallery: async () => ['gallery'] }));
+jest.mock('@/services/photos/storage', () => ({ dropCachedPicture() {} }));
+
+const Stack = createStackNavigator();
+const HERE = { lat: 22.3, lon: 73.2, accuracyM: 5, altitudeM: null, time: 0 };
+
+async function open(permission = { granted: true }) {
+  jest.clearAllMocks();
+  Camera.requestCameraPermissionsAsync.mockResolvedValue(permission);
+  captureRef.mockResolvedValue('stamped');
+  getAddress.mockResolvedValue('Padra, Gujarat');
+  renderInApp(
+    <Stack.Navigator>
+      <Stack.Screen name="GeotagCamera" component={GeotagCameraScreen} initialParams={{}} />
+    </Stack.Navigator>,
+  );
+  await waitFor(() => expect(watchLiveFix).toHaveBeenCalled());
+  await moveTo(HERE);
+}
+
+const moveTo = (fix) => act(async () => watchLiveFix.mock.lastCall[0](fix));
+
+/** Takes a photo, and gives what was on the easel when it was captured. */
+async function shoot() {
+  await act(async () => fireEvent.press(screen.getByTestId('shutter')));
+  const image = screen.UNSAFE_getByType(Image);
+  const lines = within(image.parent)
+    .getAllByText(/./, { includeHiddenElements: true })
+    .map(({ props }) => props.children);
+  const heightPx = image.props.style.height * PixelRatio.get();
+  expect(captureRef).not.toHaveBeenCalled();
+  act(() => void image.props.onLoad());
+  await waitFor(() => expect(captureRef).toHaveBeenCalled());
+  return { lines, heightPx };
+}
+
+const saved = async () => {
+  await waitFor(() => expect(saveWithPhotos).toHaveBeenCalled());
+  return saveWithPhotos.mock.lastCall[0];
+};
+const TIME = expect.stringMatching(/\d{4}, \d+:\d\d/);
+
+test('the stamp has the position, address, date and time, on a picture of full size', async () => {
+  await open();
+  await screen.findByText('Padra, Gujarat');
+  expect(await shoot()).toEqual({
+    lines: [expect.stringMatching(/22\.30.*73\.20/), 'Padra, Gujarat', TIME],
+    heightPx: 2048,
+  });
+  expect(await saved()).toMatchObject([
+    { uri: 'stamped', lat: 22.3, lon: 73.2, address: 'Padra, Gujarat', stamped: true },
+  ]);
+});
+
+test('once the fix is lost, neither its position nor its address is stamped', async () => {
+  await open();
+  await screen.findByText('Padra, Gujarat');
+  await moveTo(null);
+  expect((await shoot()).lines).toEqual(['No GPS position', TIME]);
+  expect(await saved()).toMatchObject([{ lat: undefined, lon: undefined, address: undefined }]);
+});
+
+test('an address is kept while the fix wanders, and not carried to another place', async () => {
+  await open();
+  await screen.findByText('Padra, Gujarat');
+  await moveTo({ ...HERE, lat: 22.3001 });
+  expect(getAddress).toHaveBeenCalledTimes(1);
+  getAddress.mockReturnValue(new Promise(() => {}));
+  await moveTo({ ...HERE, lat: 22.4 });
+  expect((await shoot()).lines[1]).toBe('Address: Unavailable');
+  await saved();
+});
+
+test('a stamp that fails is reported, and the shutter works again', async () => {
+  await open();
+  captureRef.mockRejectedValue(new Error('No space'));
+  await shoot();
+  await waitFor(() => expect(useNotice.getState().notice.text).toContain('No space'));
+  await waitFor(() => expect(screen.getByTestId('shutter')).toBeEnabled());
+  expect(saveWithPhotos).not.toHaveBeenCalled();
+});
+
+test('with the camera refused, a gallery photo is saved, with no stamp or position', async () => {
+  await open({ granted: false, canAskAgain: false });
+  expect(screen.getByTestId('camera-denied')).toBeVisible();
+  fireEvent.press(screen.getByTestId('geotag-gallery'));
+  expect(await saved()).toEqual([{ uri: 'gallery' }]);
+});
