@@ -88,7 +88,7 @@ function measurements(shape: Shape, context: PdfContext): string {
   });
   return columns([
     element('h2', t('figure.area')) +
-      element('p', figures.area(areaM2), 'class="figure"') +
+      `<p class="figure">${element('bdi', figures.areaNumber(areaM2))} ${element('span', figures.areaLabel())}</p>` +
       table(lengths(shape, context)),
     element('h2', t('figure.allUnits')) + table(areas) + localSizes.join(''),
   ]);

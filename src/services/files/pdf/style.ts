@@ -19,6 +19,7 @@ img { height: 80mm; object-fit: contain; }
 circle { fill: ${text}; }
 text { fill: ${surface}; font-size: 11px; text-anchor: middle; }
 .figure { font-size: 20pt; font-weight: bold; }
+.figure span { display: inline-block; font-size: 11pt; }
 .small { color: ${muted}; font-size: 8.5pt; }
 .disclaimer { margin-top: 6pt; padding: 4pt 6pt; border: 1px solid ${accent}; font-size: 8.5pt; }
 .notes { white-space: pre-wrap; }
@@ -30,4 +31,6 @@ th, td { padding: 1pt 0; border-bottom: 1px solid ${border}; vertical-align: top
 th { color: ${muted}; font-weight: normal; text-align: start; }
 td { text-align: end; }
 .points { margin-bottom: 6pt; font-size: 8.5pt; }
+.points th { width: 3.5em; }
+.points td { text-align: start; }
 `;
