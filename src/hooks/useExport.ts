@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FileError } from '@/core/formats/faults';
+import { Cancelled } from '@/core/formats/pacer';
 import { writeFile, type FieldToWrite } from '@/core/formats/writeFile';
 import type { Field } from '@/core/records';
 import { withDb } from '@/db/connection';
@@ -21,7 +22,8 @@ import { useDbQuery } from './queries';
 import { useFigures } from './useFigures';
 
 // The copies that were shared go at the next start, and with "Delete all data".
-registerStored({ restore: deleteExports, reset: deleteExports });
+const tidy = (): void => void Promise.resolve().then(deleteExports).catch(showFailure);
+registerStored({ restore: tidy, reset: tidy });
 
 async function withPhotos(fields: Field[]): Promise<FieldToWrite[]> {
   const byId = new Map(
@@ -56,7 +58,8 @@ export function useExport(
       const bytes = await writeFile(format === 'kmz' ? await withPhotos(fields) : fields, format, { signal });
       if (!signal.aborted) await shareFile(title, format, bytes);
     } else if (fitsPdf(fields)) {
-      const pages = field ? [{ ...field, snapshot: await snapshot?.() }] : fields;
+      // If the map cannot be pictured, the report draws the outline on a grid.
+      const pages = field ? [{ ...field, snapshot: await snapshot?.().catch(() => null) }] : fields;
       const date = datesFor(language).date(new Date());
       if (!signal.aborted) await sharePdf(title, pdfDocument(title, pages, { t, figures, language, date }));
     } else {
@@ -68,7 +71,7 @@ export function useExport(
     mutationFn: exportAs,
     onError(error) {
       if (error instanceof FileError) showNotice(t('export.kmzTooLarge', { mb: MAX_IMPORT_MB }), 'error');
-      else if (!running.current?.signal.aborted) showFailure(error);
+      else if (!(error instanceof Cancelled)) showFailure(error);
     },
   });
 }

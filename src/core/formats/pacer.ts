@@ -1,5 +1,7 @@
 const SLICE_MS = 50;
 
+export class Cancelled extends Error {}
+
 export interface Watcher {
   /** Called between slices of work with the fraction done. */
   onProgress?: (fraction: number) => void;
@@ -20,7 +22,7 @@ export class Pacer {
   async rest(fraction: number): Promise<void> {
     this.watcher.onProgress?.(fraction);
     await new Promise((resume) => setTimeout(resume, 0));
-    if (this.watcher.signal?.aborted) throw new Error('Cancelled');
+    if (this.watcher.signal?.aborted) throw new Cancelled('Cancelled');
     this.sliceEnd = Date.now() + SLICE_MS;
   }
 }

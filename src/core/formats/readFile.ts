@@ -36,7 +36,7 @@ export async function readFile(bytes: Uint8Array, fileName: string, watcher: Wat
   checkByteCount(bytes.length);
   const pacer = new Pacer(watcher);
   const builder = new ReportBuilder();
-  const documents = ZIP_SIGNATURE.every((byte, i) => bytes[i] === byte) ? await unzipKml(bytes) : [bytes];
+  const documents = ZIP_SIGNATURE.every((byte, i) => bytes[i] === byte) ? await unzipKml(bytes, pacer) : [bytes];
 
   for (const [index, document] of documents.entries()) {
     let fraction = index / documents.length;

@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 import { writeCsv } from './csv/write';
 import { checkByteCount } from './faults';
 import { writeGeoJson } from './geojson/write';
+import { pump } from './kml/pump';
 import { writeKml } from './kml/write';
 import { Pacer, type Watcher } from './pacer';
 import { shorten } from './report';
@@ -15,13 +16,7 @@ export interface FieldToWrite extends FileField {
   photos?: (() => Promise<Uint8Array>)[];
 }
 
-async function encode(pieces: Iterable<string>, count: number, pacer: Pacer): Promise<Uint8Array<ArrayBuffer>> {
-  const encoder = new TextEncoder();
-  const chunks: Uint8Array[] = [];
-  for (const piece of pieces) {
-    chunks.push(encoder.encode(piece));
-    if (pacer.due) await pacer.rest(Math.min(1, chunks.length / count));
-  }
+function concat(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
   let filled = 0;
   for (const chunk of chunks) {
@@ -29,6 +24,16 @@ async function encode(pieces: Iterable<string>, count: number, pacer: Pacer): Pr
     filled += chunk.length;
   }
   return bytes;
+}
+
+async function encode(pieces: Iterable<string>, count: number, pacer: Pacer): Promise<Uint8Array<ArrayBuffer>> {
+  const encoder = new TextEncoder();
+  const chunks: Uint8Array[] = [];
+  for (const piece of pieces) {
+    chunks.push(encoder.encode(piece));
+    if (pacer.due) await pacer.rest(Math.min(1, chunks.length / count));
+  }
+  return concat(chunks);
 }
 
 /** A KMZ is built in memory, so it keeps to the size that an import accepts. */
@@ -46,7 +51,9 @@ async function writeKmz(fields: readonly FieldToWrite[], pacer: Pacer): Promise<
       zip.file(paths[field][photo], bytes, { createFolders: false });
     }
   }
-  return (await zip.generateAsync({ type: 'uint8array' })) as Uint8Array<ArrayBuffer>;
+  const chunks: Uint8Array[] = [];
+  await pump(zip.generateInternalStream({ type: 'uint8array' }), pacer, (chunk) => chunks.push(chunk));
+  return concat(chunks);
 }
 
 export function writeFile(

@@ -1,7 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Change, FeatureFault, FileFault, Place } from '@/core/formats/types';
+import type { ShapeFault } from '@/core/geometry/validity';
 import { LIMITS } from '@/core/limits';
-import type { TextKey } from '@/i18n';
+
+type Reason = FileFault | FeatureFault | Change;
+/** A shape's faults are worded as they are when measuring. */
+type ReasonKey = `file.${Exclude<Reason, ShapeFault>}` | `shape.${ShapeFault}`;
 
 export const MAX_IMPORT_MB = LIMITS.maxImportBytes / 2 ** 20;
 
@@ -9,7 +13,7 @@ export function describePlace(t: TFunction, { unit, number }: Place): string {
   return t(`import.place.${unit}`, { n: number });
 }
 
-export function describeReason(t: TFunction, reason: FileFault | FeatureFault | Change, detail = ''): string {
-  const keys = [`file.${reason}`, `shape.${reason}`] as Extract<TextKey, `file.${string}`>[];
+export function describeReason(t: TFunction, reason: Reason, detail = ''): string {
+  const keys = [`file.${reason}`, `shape.${reason}`] as ReasonKey[];
   return t(keys, { detail, mb: MAX_IMPORT_MB, features: LIMITS.maxImportFeatures });
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import JSZip from 'jszip';
 import { checkShape } from '@/core/geometry/validity';
 import { LIMITS } from '@/core/limits';
 import { FileError } from '../faults';
@@ -47,6 +48,18 @@ describe('on a slow phone', () => {
     expect(timer).toHaveBeenCalled();
     expect(progress).toEqual([...progress].sort());
     expect(progress.at(-1)).toBeGreaterThan(0.8);
+  });
+
+  test('zipping and unzipping pause and resume without losing a byte', async () => {
+    const photo = new Uint8Array(200_000).map((_, i) => i % 251);
+    const circle = (radiusM: number) => ({ type: 'circle' as const, centre: { lat: 20, lon: 74 }, radiusM });
+    const fields = Array.from({ length: 30 }, (_, i) => ({ name: 'A', notes: '', shape: circle(i + 1) }));
+    const kmz = await writeFile(
+      fields.map((field, i) => ({ ...field, photos: i % 10 ? [] : [async () => photo] })),
+      'kmz',
+    );
+    expect((await readFile(kmz, 'a.kmz')).fields).toEqual(fields);
+    await expect(JSZip.loadAsync(kmz, { checkCRC32: true })).resolves.toHaveProperty(['files', 'files/21-1.jpg']);
   });
 
   test('reading stops when it is cancelled', async () => {

@@ -118,7 +118,11 @@ export class CornerGroups {
       rowNumber: row.number,
       rowCount: 0,
       properties: this.propertiesOf(row),
-      type: row.cells[this.columns.type]?.trim().toLowerCase() ?? '',
+      type:
+        row.cells[this.columns.type]
+          ?.trim()
+          .toLowerCase()
+          .replace(/^(linestring|polyline)$/, 'line') ?? '',
       corners: [],
       mayBeStray: true,
     };

@@ -1,5 +1,7 @@
 import JSZip from 'jszip';
 import { checkByteCount, FileError } from '../faults';
+import { Cancelled, type Pacer } from '../pacer';
+import { pump } from './pump';
 
 /** What JSZip's entries have beyond their published types. */
 interface Entry extends JSZip.JSZipObject {
@@ -13,30 +15,24 @@ function declaredBytes(entry: Entry): number {
   return size < 0 ? Infinity : size;
 }
 
-/** Stops as soon as the entry outgrows the size that the archive declares for it. */
-function inflate(entry: Entry): Promise<Uint8Array> {
-  return new Promise((resolve, reject) => {
-    const bytes = new Uint8Array(declaredBytes(entry));
-    let filled = 0;
-    const stream = entry.internalStream('uint8array');
-    stream
-      .on('data', (chunk) => {
-        filled += chunk.length;
-        if (filled <= bytes.length) return bytes.set(chunk, filled - chunk.length);
-        stream.pause();
-        reject(new FileError('damagedZip'));
-      })
-      .on('error', () => reject(new FileError('damagedZip')))
-      .on('end', () => resolve(bytes))
-      .resume();
-  });
+function refuse(error: unknown): never {
+  throw error instanceof Cancelled ? error : new FileError('damagedZip');
+}
+
+/** Fails as soon as the entry outgrows the size that the archive declares for it. */
+async function inflate(entry: Entry, pacer: Pacer): Promise<Uint8Array> {
+  const bytes = new Uint8Array(declaredBytes(entry));
+  let filled = 0;
+  await pump(entry.internalStream('uint8array'), pacer, (chunk) => {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  }).catch(refuse);
+  return bytes;
 }
 
 /** Every KML document of a KMZ: some apps keep the shapes in layers that doc.kml only links to. */
-export async function unzipKml(bytes: Uint8Array): Promise<Uint8Array[]> {
-  const zip = await JSZip.loadAsync(bytes).catch(() => {
-    throw new FileError('damagedZip');
-  });
+export async function unzipKml(bytes: Uint8Array, pacer: Pacer): Promise<Uint8Array[]> {
+  const zip = await JSZip.loadAsync(bytes).catch(refuse);
   const entries = Object.values(zip.files) as Entry[];
   checkByteCount(entries.reduce((total, entry) => total + declaredBytes(entry), 0));
 
@@ -44,6 +40,6 @@ export async function unzipKml(bytes: Uint8Array): Promise<Uint8Array[]> {
   const layers = entries.filter(({ name }) => /\.kml$/i.test(name) && !/(^|\/)\._/.test(name));
   if (!layers.length) throw new FileError('noKml');
   const documents: Uint8Array[] = [];
-  for (const layer of layers) documents.push(await inflate(layer));
+  for (const layer of layers) documents.push(await inflate(layer, pacer));
   return documents;
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import JSZip from 'jszip';
@@ -16,35 +17,24 @@ import { resetStores } from '@/store/stored';
 import { ExportScreen } from '../ExportScreen';
 import { ImportScreen } from '../ImportScreen';
 
-const mockDisk = new Map<string, Uint8Array>();
+const mockSnapshot = jest.fn();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    uri: string;
-    constructor(...parts: (string | Entry)[]) {
-      this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
-    }
-    within = () => [...mockDisk.keys()].filter((uri) => `${uri}/`.startsWith(`${this.uri}/`));
-    get exists() {
-      return this.within().length > 0;
-    }
-    get size() {
-      return mockDisk.get(this.uri)!.length;
-    }
-    create() {}
-    delete = () => this.within().forEach((uri) => mockDisk.delete(uri));
-    bytes = async () => mockDisk.get(this.uri);
-    write = (bytes: Uint8Array) => void mockDisk.set(this.uri, bytes);
-    async move(to: Entry) {
-      to.write(mockDisk.get(this.uri)!);
-      this.delete();
-    }
-  }
-  return { File: Entry, Directory: Entry, Paths: { cache: 'cache', document: 'documents' } };
-});
+jest.mock('@/components/map/ShapeMap', () => ({
+  ShapeMap({ map }) {
+    require('react').useEffect(() => map.report.canvas({ maxZoom: 20, snapshot: mockSnapshot }), [map]);
+    return null;
+  },
+}));
+
+const cached = (...path: string[]) => new File(Paths.cache, ...path);
+function put(file: File, content: string | Uint8Array) {
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return file.uri;
+}
 
 const CIRCLE = { type: 'circle', centre: { lat: 20, lon: 74 }, radiusM: 100 } as const;
 const csvOf = (count: number) =>
@@ -52,10 +42,9 @@ const csvOf = (count: number) =>
 const storedCount = () => withDb(countFields);
 
 function pick(content: string | Uint8Array) {
-  mockDisk.set('cache/picked', typeof content === 'string' ? new TextEncoder().encode(content) : content);
   jest.mocked(getDocumentAsync).mockResolvedValue({
     canceled: false,
-    assets: [{ uri: 'cache/picked', name: 'plots.csv', lastModified: 0 }],
+    assets: [{ uri: put(cached('picked'), content), name: 'plots.csv', lastModified: 0 }],
   });
   renderInApp(<ImportScreen navigation={{}} />);
   fireEvent.press(screen.getByTestId('import-choose'));
@@ -73,7 +62,6 @@ function onSecondBatch(interrupt: () => void) {
 beforeEach(async () => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
-  mockDisk.clear();
   queryClient.clear();
   await withDb((db) => db.execAsync('DELETE FROM fields'));
 });
@@ -84,7 +72,7 @@ describe('Import', () => {
     await screen.findByText('Fields imported: 2');
     expect(screen.getByTestId('import-skipped')).toHaveTextContent('Row 8 · Bad“n/a” is not a coordinate.');
     expect(await withDb(fieldsDb.getAllFields)).toMatchObject([{ source: 'import' }, { name: 'P1' }]);
-    expect(mockDisk.size).toBe(0);
+    expect(cached('picked').exists).toBe(false);
   });
 
   test('refuses a file past the limit, and names the limit', async () => {
@@ -123,7 +111,7 @@ describe('Export', () => {
         names.map((name) => ({ name, notes: '', shape: CIRCLE, source: 'tap' })),
       );
       for (const [index, id] of ids.entries()) {
-        mockDisk.set(`documents/photos/${index}.jpg`, Uint8Array.of(index));
+        put(new File(Paths.document, 'photos', `${index}.jpg`), Uint8Array.of(index));
         await insertPhoto(db, id, `${index}.jpg`, { uri: '' });
       }
       return ids[0];
@@ -135,30 +123,37 @@ describe('Export', () => {
 
   test("shares a KMZ with that field's photos only, and deletes it with all data", async () => {
     await exportAs('kmz');
-    const uri = 'cache/exports/Pivot.kmz';
+    const { uri } = cached('exports', 'Pivot.kmz');
     expect(shareAsync).toHaveBeenCalledWith(
       uri,
       expect.objectContaining({ mimeType: 'application/vnd.google-earth.kmz' }),
     );
-    const zip = await JSZip.loadAsync(mockDisk.get(uri)!);
+    const zip = await JSZip.loadAsync(await new File(uri).bytes());
     expect(Object.keys(zip.files)).toEqual(['doc.kml', 'files/1-1.jpg']);
     expect([...(await zip.files['files/1-1.jpg'].async('uint8array'))]).toEqual([0]);
-    act(resetStores);
-    expect(mockDisk.has(uri)).toBe(false);
+    await act(async () => resetStores());
+    expect(new File(uri).exists).toBe(false);
   });
 
-  test("prints A4, and shares the PDF under the field's name", async () => {
-    mockDisk.set('cache/Print/1.pdf', Uint8Array.of(37));
-    jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'cache/Print/1.pdf', numberOfPages: 1 });
+  test("prints the map on A4, and shares the PDF under the field's name", async () => {
+    mockSnapshot.mockResolvedValue('AAAA');
+    jest.mocked(printToFileAsync).mockResolvedValue({ uri: put(cached('1.pdf'), '%PDF'), numberOfPages: 1 });
     await exportAs('pdf');
     const [options] = jest.mocked(printToFileAsync).mock.calls[0];
-    expect(options).toMatchObject({ width: 595, height: 842, html: expect.stringContaining('π × 100² =') });
+    expect(options).toMatchObject({ width: 595, height: 842, html: expect.stringContaining('image/jpeg;base64,AAAA') });
     expect(options?.margins?.left).toBe(Platform.OS === 'ios' ? 40 : undefined);
     expect(shareAsync).toHaveBeenCalledWith(
-      'cache/exports/Pivot.pdf',
+      cached('exports', 'Pivot.pdf').uri,
       expect.objectContaining({ UTI: 'com.adobe.pdf' }),
     );
-    expect(mockDisk.has('cache/Print/1.pdf')).toBe(false);
+    expect(cached('1.pdf').exists).toBe(false);
+  });
+
+  test('draws the outline when the map cannot be pictured', async () => {
+    mockSnapshot.mockRejectedValue(new Error('not ready'));
+    jest.mocked(printToFileAsync).mockResolvedValue({ uri: put(cached('1.pdf'), '%PDF'), numberOfPages: 1 });
+    await exportAs('pdf');
+    expect(jest.mocked(printToFileAsync).mock.calls[0][0]?.html).toContain('<svg');
   });
 
   test('shows the cause when sharing fails', async () => {
