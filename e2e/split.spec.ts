@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+import { byId, expect, numberIn, test } from './support/app';
+import { openMeasure, tapMap } from './support/map';
+import { expectNear, saveAs, SQUARE, tapMetres } from './support/paths';
+
+const partRows = (page: Page) => page.getByTestId('field-row').filter({ visible: true });
+const partAreas = (page: Page) => Promise.all([1, 2].map((part) => numberIn(byId(page, `part-area-m2-${part}`))));
+
+async function saveSquare(page: Page) {
+  await openMeasure(page, 'tap', { areaUnit: 'm2' });
+  await tapMetres(page, SQUARE);
+  await saveAs(page, 'Paddy');
+  return numberIn(byId(page, 'field-area-m2'));
+}
+
+async function openSplit(page: Page) {
+  await byId(page, 'split').click();
+  await expect(byId(page, 'map-hint')).toContainText('Tap outside the field');
+  await byId(page, 'part-name-1').click({ trial: true });
+}
+
+/** From the top of the map to its bottom, which the fitted field does not reach. */
+async function cutDownTheMiddle(page: Page, x = 0) {
+  const reach = (await byId(page, 'map').boundingBox())!.height * 0.45;
+  await tapMap(page, x, -reach);
+  await tapMap(page, x, reach);
+  await expect(byId(page, 'save-split')).toBeEnabled();
+}
+
+test('check 8: a line across the middle gives two parts that sum to the field', async ({ page }) => {
+  const wholeM2 = await saveSquare(page);
+  await openSplit(page);
+  await cutDownTheMiddle(page);
+  await byId(page, 'part-name-1').fill(' ');
+  await byId(page, 'save-split').click();
+  await expect(page.getByText('Type a name.')).toBeVisible();
+  await byId(page, 'part-name-1').fill('Asha');
+  await byId(page, 'save-split').click();
+
+  const storedM2: number[] = [];
+  for (const name of ['Asha', 'Paddy/2']) {
+    await partRows(page).filter({ hasText: name }).click();
+    storedM2.push(await expectNear(page, 'field-area-m2', wholeM2 / 2, 0.02));
+    await byId(page, 'back').click();
+    await expectNear(page, 'field-area-m2', wholeM2, 1e-9);
+  }
+  expect(storedM2[0] + storedM2[1]).toBeCloseTo(wholeM2, 1);
+});
+
+test('a line that does not cross twice says why, and a part is split again', async ({ page }) => {
+  await saveSquare(page);
+  await openSplit(page);
+  await tapMetres(page, '0,-58 0,0');
+  await expect(byId(page, 'map-warning')).toContainText('start and end outside');
+  await expect(byId(page, 'save-split')).toBeDisabled();
+  await tapMetres(page, '0,58 30,58 30,-58');
+  await expect(byId(page, 'map-warning')).toContainText('only twice');
+  await byId(page, 'undo').click();
+  const [firstM2] = await partAreas(page);
+  await byId(page, 'save-split').click();
+
+  await byId(page, 'split').click();
+  await page.getByRole('button', { name: 'Split “Paddy/1”' }).click();
+  await expect(byId(page, 'part-name-2')).toHaveValue('Paddy/1/2');
+  await cutDownTheMiddle(page, 10);
+  const [a, b] = await partAreas(page);
+  expect(a + b).toBeCloseTo(firstM2, 1);
+  await byId(page, 'save-split').click();
+  await partRows(page).filter({ hasText: 'Paddy/1' }).click();
+  await expect(partRows(page).filter({ hasText: 'Paddy/1/' })).toHaveCount(2);
+});
+
+test("a circle's parts sum to πr², and editing it first says that they will go", async ({ page }) => {
+  await openMeasure(page, 'circle');
+  await tapMap(page);
+  await byId(page, 'radius-input').fill('100');
+  await saveAs(page, 'Pivot');
+  await openSplit(page);
+  await cutDownTheMiddle(page, 30);
+  const [a, b] = await partAreas(page);
+  expect(Math.abs((a + b) / (Math.PI * 100 ** 2) - 1)).toBeLessThan(1e-4);
+  await byId(page, 'save-split').click();
+
+  for (const [radius, partsLeft] of [[100, 2], [120, 0]]) {
+    await byId(page, 'edit-geometry').click();
+    await expect(page.getByText('its parts and their notes are removed')).toBeVisible();
+    await byId(page, 'parts-continue').click();
+    await byId(page, 'radius-input').fill(`${radius}`);
+    await byId(page, 'finish').click();
+    await expect(byId(page, 'finish')).toBeHidden();
+    await expectNear(page, 'field-area-m2', Math.PI * radius ** 2, 1e-6);
+    await expect(partRows(page)).toHaveCount(partsLeft);
+  }
+});
