@@ -80,7 +80,7 @@ test('a walk goes on in another tab, pauses in the background, and survives the 
   await startWalking(page);
   await replay(page, path('0,0'));
   await byId(page, 'tab-fields').click();
-  await expect(page.getByText('still being recorded')).toBeVisible();
+  await expect(byId(page, 'notice')).toContainText('still being recorded');
   await replay(page, path('100,0'));
   await byId(page, 'tab-measure').click();
 
