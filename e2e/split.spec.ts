@@ -81,7 +81,10 @@ test("a circle's parts sum to πr², and editing it first says that they will go
   expect(Math.abs((a + b) / (Math.PI * 100 ** 2) - 1)).toBeLessThan(1e-4);
   await byId(page, 'save-split').click();
 
-  for (const [radius, partsLeft] of [[100, 2], [120, 0]]) {
+  for (const [radius, partsLeft] of [
+    [100, 2],
+    [120, 0],
+  ]) {
     await byId(page, 'edit-geometry').click();
     await expect(page.getByText('its parts and their notes are removed')).toBeVisible();
     await byId(page, 'parts-continue').click();

@@ -82,7 +82,7 @@ test('each mode keeps its draft through a switch and a restart, until it is save
   await expectPoints(page, 0);
   await tapMetres(page, '-60,-40 0,40 60,-40');
   await killAndReopen(page);
-  await expectNear(page, 'readout-length', 200);
+  await expectNear(page, 'readout-perimeter', 200);
   await saveAs(page, 'Fence');
   await byId(page, 'back').click();
   await expectPoints(page, 0);

@@ -118,6 +118,6 @@ test('a noisy walk saves once its loops are removed', async ({ page }) => {
 test('Distance measures a walked line', async ({ page }) => {
   await startWalking(page, 'distance');
   await replay(page, path('0,0 30,40 30,90'));
-  await expect(byId(page, 'readout-length')).toHaveText(/^100(\.0+)?\s+m$/);
+  await expect(byId(page, 'readout-perimeter')).toHaveText(/^100(\.0+)?\s+m$/);
   await saveAs(page, 'Canal');
 });

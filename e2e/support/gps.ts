@@ -33,5 +33,8 @@ export async function installReplayGps(page: Page): Promise<void> {
 }
 
 export async function replay(page: Page, places: readonly Place[], accuracy = 5): Promise<void> {
-  await page.evaluate((log) => log.places.forEach((place) => window.giveFix(place, log.accuracy)), { places, accuracy });
+  await page.evaluate((log) => log.places.forEach((place) => window.giveFix(place, log.accuracy)), {
+    places,
+    accuracy,
+  });
 }

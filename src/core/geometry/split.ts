@@ -1,5 +1,5 @@
 import { failure, type Result, success } from '../result';
-import { placeInRing } from './inside';
+import { insidePoint, placeInRing } from './inside';
 import { meetingPoints, pointAlong, shareAlong, withoutRepeats } from './segment';
 import { shapeOutline } from './shape';
 import { wrapDegrees } from './sphere';
@@ -117,7 +117,9 @@ export function splitShape(shape: Polygon | Circle, line: readonly LatLon[]): Re
   ];
   const parts: Polygon[] = [];
   for (const vertices of outlines) {
-    const own = holes.filter((hole) => hole.some((corner) => placeInRing(vertices, corner) === 'inside'));
+    const own = holes.filter(
+      (hole) => placeInRing(vertices, insidePoint({ type: 'polygon', vertices: hole, holes: [] })) === 'inside',
+    );
     const part = checkShape<Polygon>({ type: 'polygon', vertices, holes: own });
     if (part.ok) parts.push(part.value);
     else if (part.fault === 'badHole') return failure('cutMeetsHole');

@@ -182,7 +182,8 @@ export function readPath(state: PathState): PathReading {
   };
 }
 
-export function finishPath({ type, holes, history }: PathState): Result<Polygon | Line, ShapeFault> {
-  const vertices = trackPoints(history.present.track);
+export function finishPath(state: PathState): Result<Polygon | Line, ShapeFault> {
+  const { type, holes } = state;
+  const vertices = trackPoints(shownSketch(state).track);
   return checkShape(type === 'polygon' ? { type, vertices, holes } : { type, vertices });
 }

@@ -29,7 +29,7 @@ export const measure = {
   'walk.weak': 'Accuracy ±{{distance}} is too poor, so no points are taken. Move under open sky.',
   'walk.noSignal': 'No GPS signal. Move under open sky and wait.',
   'walk.clearTitle': 'Clear this walk?',
-  'walk.pausedAway': 'Paused because the app was not open. Go back to your last point and press Resume.',
+  'walk.pausedAway': 'Paused when the app was left. Resume from your last point.',
   'walk.stillRecording': 'Your walk is still being recorded.',
 
   'split.hint': 'Tap outside the field on one side, then outside it on the other.',

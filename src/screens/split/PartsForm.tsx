@@ -95,5 +95,5 @@ export function PartsForm({ field, parts }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', gap: SPACE.s },
-  part: { flex: 1 },
+  part: { flex: 1, gap: SPACE.xs },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMapLayer, useMapState } from '@/components/map/controller';
+import { useMapLayer, useMapState, type MapController } from '@/components/map/controller';
 import { MapLabel } from '@/components/map/Dot';
 import type { Drawing } from '@/components/map/drawings';
 import { MapButton } from '@/components/map/MapButton';
@@ -24,13 +24,20 @@ function useLoopsText(): (areas: LoopAreas) => string {
     `${t('path.kept', { area: figures.area(keptM2) })}\n${t('path.dropped', { area: figures.area(droppedM2) })}`;
 }
 
-function LoopsOffer({ state, onPress }: { state: PathState; onPress(): void }): ReactNode {
+/** Remove loops, with what it would keep outlined on the map. */
+function LoopsOffer({ map, state, onPress }: { map: MapController; state: PathState; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const loopsText = useLoopsText();
   const { holesM2, history } = state;
   // Working it out takes the whole path, so it waits until the path is at rest.
   const resting = state.recorder.status === 'recording' || state.dragged ? null : history.present;
   const areas = useMemo(() => resting && previewLoops(resting, holesM2), [resting, holesM2]);
+  const kept = useMemo(
+    (): Drawing[] =>
+      areas ? [{ id: 'kept', ink: 'second', shape: { type: 'polygon', vertices: areas.ring, holes: [] } }] : [],
+    [areas],
+  );
+  useMapLayer(map, 'loops', kept);
   return (
     <>
       {areas && (
@@ -43,15 +50,12 @@ function LoopsOffer({ state, onPress }: { state: PathState; onPress(): void }): 
   );
 }
 
-/** On opening, goes to a saved shape, or to a draft of which nothing is in view. */
-function useReveal({ map, slot, start }: PathScene): void {
-  const sized = useMapState(map, ({ view }) => view.width > 0);
-  useEffect(() => {
-    const { history, isSaved } = usePaths.getState()[slot] ?? start;
-    const points = trackPoints(history.present.track);
-    if (!sized || !points.length) return;
-    if (isSaved || !points.some((at) => isInView(map.view(), toPixel(map.view(), at)))) map.fit(points);
-  }, [map, slot, start, sized]);
+/** Fits the map to a saved shape, or to a draft that is not all in view. */
+function reveal({ map, slot, start }: PathScene): void {
+  const { history, isSaved } = usePaths.getState()[slot] ?? start;
+  const points = trackPoints(history.present.track);
+  const view = map.view();
+  if (isSaved || !points.every((at) => isInView(view, toPixel(view, at)))) map.fit(points);
 }
 
 const HINTS = { tap: 'path.tapHint', walk: 'walk.hint', distance: 'path.lineHint' } as const;
@@ -59,13 +63,16 @@ const HINTS = { tap: 'path.tapHint', walk: 'walk.hint', distance: 'path.lineHint
 /** All that Tap, Walk, Distance and the editing of a saved boundary or line put on the map. */
 export function PathOverlay(scene: PathScene): ReactNode {
   const { t } = useTranslation();
-  const { map, slot } = scene;
+  const { map, slot, start } = scene;
   const [state, send] = usePathDraft(scene);
   const loopsText = useLoopsText();
   const { type, holes, notice } = state;
   const { track } = shownSketch(state);
   const { crossings } = useMemo(() => readPath(state), [state]);
-  useReveal(scene);
+  const sized = useMapState(map, ({ view }) => view.width > 0);
+  useEffect(() => {
+    if (sized) reveal({ map, slot, start });
+  }, [map, slot, start, sized]);
 
   const holeDrawings = useMemo(
     () =>
@@ -86,6 +93,11 @@ export function PathOverlay(scene: PathScene): ReactNode {
   );
   useMapLayer(map, 'path', drawings);
 
+  function removeLoops(): void {
+    send({ type: 'removeLoops' });
+    reveal(scene);
+  }
+
   function message(): ReactNode {
     if (notice && 'fault' in notice) return <MapWarning text={t(`shape.${notice.fault}`)} />;
     if (crossings.length) return <MapWarning text={t('path.crossing')} />;
@@ -102,7 +114,7 @@ export function PathOverlay(scene: PathScene): ReactNode {
         state={state}
         send={send}
         tappable={slot !== 'walk'}
-        offer={crossings.length > 0 && <LoopsOffer state={state} onPress={() => send({ type: 'removeLoops' })} />}
+        offer={crossings.length > 0 && <LoopsOffer map={map} state={state} onPress={removeLoops} />}
       />
       {message()}
     </>

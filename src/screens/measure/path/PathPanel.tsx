@@ -12,19 +12,13 @@ import { SPACE } from '@/theme';
 import { Panel } from '../Panel';
 import { usePathDraft, type PathScene } from './scene';
 
-function Figure({ label, testID, children }: { label: string; testID?: string; children: ReactNode }): ReactNode {
+function Figure({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
     <View style={styles.figure}>
       <Text size="caption" tone="muted">
         {label}
       </Text>
-      {testID ? (
-        <Text bold testID={testID}>
-          {children}
-        </Text>
-      ) : (
-        children
-      )}
+      {children}
     </View>
   );
 }
@@ -57,21 +51,31 @@ export function PathPanel({ finishLabel, onFinish, children, ...scene }: Props):
         {isArea ? (
           <AreaFigure areaM2={areaM2} testID="readout-area" />
         ) : (
-          <BigFigure number={figures.distanceNumber(lengthM)} unit={figures.distanceLabel()} testID="readout-length" />
+          <BigFigure
+            number={figures.distanceNumber(lengthM)}
+            unit={figures.distanceLabel()}
+            testID="readout-perimeter"
+          />
         )}
         <Button label={finishLabel} disabled={!canFinish} onPress={finish} style={styles.finish} testID="finish" />
       </View>
       <View style={styles.figures}>
         {isArea && (
-          <Figure label={t('figure.area')}>
-            <SquareMetres areaM2={areaM2} testID="readout-area-m2" />
-          </Figure>
+          <>
+            <Figure label={t('figure.area')}>
+              <SquareMetres areaM2={areaM2} testID="readout-area-m2" />
+            </Figure>
+            <Figure label={t('figure.perimeter')}>
+              <Text bold testID="readout-perimeter">
+                {figures.distance(perimeterM)}
+              </Text>
+            </Figure>
+          </>
         )}
-        <Figure label={t(isArea ? 'figure.perimeter' : 'figure.length')} testID="readout-perimeter">
-          {figures.distance(isArea ? perimeterM : lengthM)}
-        </Figure>
-        <Figure label={t('path.points')} testID="readout-points">
-          {figures.fixed(count, 0)}
+        <Figure label={t('path.points')}>
+          <Text bold testID="readout-points">
+            {figures.fixed(count, 0)}
+          </Text>
         </Figure>
       </View>
       {children}

@@ -85,8 +85,11 @@ export function WalkControls({ map, slot }: { map: MapController; slot: WalkSlot
           testID="walk-undo"
         />
       </View>
-      {wasAway && <Banner icon="pause" text={t('walk.pausedAway')} testID="walk-away" />}
-      {wanted && access === 'granted' && <AccuracyBanner signal={signal} />}
+      {wasAway ? (
+        <Banner icon="pause" text={t('walk.pausedAway')} testID="walk-away" />
+      ) : (
+        wanted && access === 'granted' && <AccuracyBanner signal={signal} />
+      )}
     </>
   );
 }
