@@ -35,7 +35,14 @@ function LiveCamera({ onCapture, children }: Props): ReactNode {
   if (failure !== null) {
     return (
       <Banner tone="error" text={t('camera.failed', { cause: failure })}>
-        <Button kind="secondary" label={t('common.retry')} onPress={() => setFailure(null)} />
+        <Button
+          kind="secondary"
+          label={t('common.retry')}
+          onPress={() => {
+            setStatus('starting');
+            setFailure(null);
+          }}
+        />
       </Banner>
     );
   }

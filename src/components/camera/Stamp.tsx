@@ -56,7 +56,10 @@ function Easel({ picture: { uri, width, height }, lines, resolve, reject }: Job)
           onLoad={capture}
           onError={() => reject(new Error(i18n.t('photo.unreadable')))}
         />
-        <StampFooter lines={lines} fontSize={Math.min(size.width, size.height) / TEXT_SHARE} />
+        <StampFooter
+          lines={lines}
+          fontSize={PixelRatio.roundToNearestPixel(Math.min(size.width, size.height) / TEXT_SHARE)}
+        />
       </View>
     </View>
   );

@@ -37,7 +37,6 @@ export function Compass({ bearing }: { bearing: number }): ReactNode {
   const north = -(heading ?? 0);
   return (
     <>
-      {heading === null && <Banner icon="compass" text={t('navigate.noCompass')} testID="no-compass" />}
       <View role="img" accessible aria-label={t('navigate.arrow')} style={styles.dial}>
         <Svg viewBox={VIEW_BOX} width={SIZE} height={SIZE}>
           <Circle r={49} fill={colors.surface} stroke={colors.outline} strokeWidth={1} />
@@ -53,6 +52,7 @@ export function Compass({ bearing }: { bearing: number }): ReactNode {
           </Svg>
         </Turning>
       </View>
+      {heading === null && <Banner icon="compass" text={t('navigate.noCompass')} testID="no-compass" />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CameraCapture } from '@/components/camera/CameraCapture';
 import { StampFooter, useStamper } from '@/components/camera/Stamp';
@@ -45,7 +46,7 @@ export function GeotagCameraScreen({ route }: ScreenProps<'GeotagCamera'>): Reac
     dates.dateTime(time),
   ];
 
-  function save(photos: NewPhoto[]): void {
+  function save(photos: readonly NewPhoto[]): void {
     if (photos.length === 0) return;
     const onSuccess = (): void => showNotice(t(fieldId ? 'place.saved' : 'place.savedUnfiled'));
     addPhotos.mutate({ fieldId, photos }, { onSuccess });
@@ -65,6 +66,11 @@ export function GeotagCameraScreen({ route }: ScreenProps<'GeotagCamera'>): Reac
     <Screen title={t('tool.geotag')} layout="list">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {problem && problem !== 'noSignal' && <LocationPrompt problem={problem} />}
+        {addPhotos.isError && (
+          <Banner tone="error" text={t('common.saveFailed', { cause: addPhotos.error.message })}>
+            <Button label={t('common.retry')} onPress={() => save(addPhotos.variables.photos)} testID="geotag-retry" />
+          </Banner>
+        )}
         {focused && (
           <CameraCapture onCapture={capture}>
             <StampFooter lines={footerAt(new Date(minute))} fontSize={TYPE.body} />

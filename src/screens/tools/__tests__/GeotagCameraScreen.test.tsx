@@ -108,6 +108,15 @@ test('a stamp that fails is reported, and the shutter works again', async () => 
   expect(saveWithPhotos).not.toHaveBeenCalled();
 });
 
+test('a photo that could not be saved is kept for another try', async () => {
+  await open();
+  saveWithPhotos.mockRejectedValueOnce(new Error('No space'));
+  await shoot();
+  fireEvent.press(await screen.findByTestId('geotag-retry'));
+  await waitFor(() => expect(saveWithPhotos).toHaveBeenCalledTimes(2));
+  expect(await saved()).toMatchObject([{ uri: 'stamped', lat: 22.3 }]);
+});
+
 test('with the camera refused, a gallery photo is saved, with no stamp or position', async () => {
   await open({ granted: false, canAskAgain: false });
   expect(screen.getByTestId('camera-denied')).toBeVisible();
