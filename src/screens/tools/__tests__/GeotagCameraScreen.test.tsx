@@ -21,6 +21,7 @@ jest.mock('expo-camera', () => {
     },
   };
 });
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('@/services/permissions/location', () => ({ checkLocationAccess: async () => 'granted' }));
 jest.mock('@/services/location/liveFix', () => ({ watchLiveFix: jest.fn(() => () => {}) }));

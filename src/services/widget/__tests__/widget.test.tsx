@@ -16,14 +16,14 @@ import { registerWidget } from '../widget';
 // Both libraries' own JavaScript runs. Only their native modules are replaced, by this home screen.
 const mockHome = { drawn: null, files: new Map() };
 
-jest.mock('../../../../node_modules/react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('../../../../node_modules/react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
     getWidgetInfo: async () => [{ widgetId: 1 }],
     drawWidgetById: (trees) => (mockHome.drawn = trees.light.children.map(({ props }) => props.text)),
   },
 }));
 
-jest.mock('../../../../node_modules/expo-widgets/src/ExpoWidgets.ios', () => ({
+jest.mock('../../../../node_modules/expo-widgets/build/ExpoWidgets', () => ({
   Widget: class {
     constructor(_name, layout) {
       // As in the widget's process: the layout arrives as text, and finds @expo/ui among its globals.
