@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import type { NewPhoto } from '@/core/records';
 import { inTransaction, withDb, type Db } from '@/db/connection';
 import { getPhotoFileUris, insertPhoto } from '@/db/photos';
-import { i18n } from '@/i18n';
 import { toJpeg } from './pictures';
 import { deletePhotoFile, dropCachedPicture, keepPhotoFile, listPhotoFiles } from './storage';
 
@@ -17,10 +16,6 @@ export function sweepPhotoFiles(): Promise<void> {
   });
 }
 
-function refusePicture(cause: unknown): never {
-  throw new Error(i18n.t('photo.unreadable'), { cause });
-}
-
 /**
  * Runs `save` and stores the photos under the field that it returns, all or nothing. After a failure the pictures
  * are still there to try again with; after success their `uri`s are spent.
@@ -31,7 +26,7 @@ export async function saveWithPhotos<FieldId extends string | null>(
 ): Promise<{ fieldId: FieldId; photoIds: string[] }> {
   const temporary: string[] = [];
   try {
-    for (const { uri } of photos) temporary.push(await toJpeg(uri).catch(refusePicture));
+    for (const { uri } of photos) temporary.push(await toJpeg(uri));
     const saved = await inTransaction(async (db) => {
       const fieldId = await save(db);
       const photoIds: string[] = [];

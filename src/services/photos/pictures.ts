@@ -1,8 +1,13 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { i18n } from '@/i18n';
 
 const LONGEST_SIDE_PX = 2048;
 const JPEG_QUALITY = 0.85;
+
+function refusePicture(cause: unknown): never {
+  throw new Error(i18n.t('photo.unreadable'), { cause });
+}
 
 /** Empty if the user backs out. The system's picker needs no permission. */
 export async function pickFromGallery(): Promise<string[]> {
@@ -13,7 +18,7 @@ export async function pickFromGallery(): Promise<string[]> {
 /** A copy in the cache that any app can open (iOS gives HEIC) and that a small phone has room for. */
 export async function toJpeg(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
+  let image = await context.renderAsync().catch(refusePicture);
   try {
     const { width, height } = image;
     if (Math.max(width, height) > LONGEST_SIDE_PX) {

@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+import { byId, expect } from './app';
+import { tapMap } from './map';
+
+/** Measures a circle and stops at Save Field. */
+export async function measureCircle(page: Page, radiusM = 100) {
+  await byId(page, 'tab-measure').click();
+  await byId(page, 'mode-circle').click();
+  await expect(byId(page, 'scale-bar')).toBeVisible();
+  await tapMap(page);
+  await byId(page, 'radius-input').fill(String(radiusM));
+  await byId(page, 'finish').click();
+}
+
+/** Ends on the new field's page. */
+export async function saveCircle(page: Page, name: string, radiusM = 100) {
+  await measureCircle(page, radiusM);
+  await byId(page, 'field-name').fill(name);
+  await byId(page, 'save-field').click();
+  await expect(byId(page, 'field-area-m2')).toBeVisible();
+}
+
+export const all = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
+
+export async function backToTab(page: Page, tab: 'dashboard' | 'fields') {
+  await byId(page, 'back').click();
+  await byId(page, `tab-${tab}`).click();
+}
+
+export async function addCost(page: Page, amount: string) {
+  await byId(page, 'add-activity').click();
+  await byId(page, 'activity-type-cost').click();
+  await byId(page, 'activity-amount').fill(amount);
+  await byId(page, 'save-activity').click();
+  await expect(all(page, 'save-activity')).toHaveCount(0);
+}
+
+export async function addReminder(page: Page, date: string, time: string, repeat = 'none') {
+  await byId(page, 'add-reminder').click();
+  await byId(page, 'reminder-date').fill(date);
+  await byId(page, 'reminder-time').fill(time);
+  await byId(page, `reminder-repeat-${repeat}`).click();
+  await byId(page, 'save-reminder').click();
+  await expect(all(page, 'save-reminder')).toHaveCount(0);
+}
+
+/** Without contents, the picture is one of the page itself. */
+export async function pickPhotos(page: Page, count: number, contents?: string) {
+  const buffer = contents ? Buffer.from(contents) : await page.screenshot();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), byId(page, 'photo-gallery').click()]);
+  await chooser.setFiles(
+    Array.from({ length: count }, (_, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer })),
+  );
+}
+
+export const countPhotoFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('photos');
+    return (await Array.fromAsync(folder.keys())).length;
+  });
