@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
+import { APP_ID } from './identity';
 
-const APP_ID = 'org.landplot.measurement';
 const LABEL = 'Latest field';
 /** The name is also in src/services/widget/content.ts. */
 const WIDGET = { name: 'LatestField', description: 'The name and area of your latest field.' };

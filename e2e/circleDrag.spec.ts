@@ -17,7 +17,7 @@ for (const [name, pointerOf] of Object.entries({ mouse: mouseOf, touch: fingerOf
       await pointer.down(centre);
       await pointer.up();
       await expectAt(page, 'centre-handle', centre);
-      await expect(byId(page, 'map-hint')).toHaveText('Drag the edge, or type a size');
+      await expect(byId(page, 'map-hint')).toHaveText('Drag a handle, or type a size');
       const [scale, first, rim] = [
         await mapScale(page),
         await radiusOf(page),

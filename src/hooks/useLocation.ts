@@ -12,10 +12,12 @@ import { queryClient } from './queries';
 
 const ACCESS_KEY = ['locationAccess'];
 
+export function recheckLocationAccess(): void {
+  void queryClient.invalidateQueries({ queryKey: ACCESS_KEY });
+}
+
 // The user may have changed it in the system's settings.
-AppState.addEventListener('change', (state) => {
-  if (state === 'active') void queryClient.invalidateQueries({ queryKey: ACCESS_KEY });
-});
+AppState.addEventListener('change', (state) => state === 'active' && recheckLocationAccess());
 
 /** Undefined until it is known. Never prompts. */
 export function useLocationAccess(): LocationAccess | undefined {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, useSharedValue, type DerivedValue } from 'react-native-reanimated';
@@ -37,13 +37,16 @@ interface Props extends GripLook {
 /** A handle that moves at first touch, on the UI thread, and keeps the finger's offset from its middle. */
 export function Grip({ map, position, onMove, onRelease, onStep, ...look }: Props): ReactNode {
   const { t } = useTranslation();
+  const holding = useRef(false);
   const grab = useSharedValue<{ finger: Pixel; from: Pixel; moved: boolean } | null>(null);
 
   const hold = (): void => {
+    holding.current = true;
     tickHaptic();
     map.hold(true);
   };
   const release = (moved: boolean): void => {
+    holding.current = false;
     tickHaptic();
     onRelease(moved);
     map.hold(false);
@@ -68,7 +71,7 @@ export function Grip({ map, position, onMove, onRelease, onStep, ...look }: Prop
   };
 
   // A handle that goes while it is held, as on a change of mode by another finger, must not leave the map locked.
-  useEffect(() => () => void (grab.get() && map.hold(false)), [grab, map]);
+  useEffect(() => () => void (holding.current && map.hold(false)), [map]);
 
   const placed = useAnimatedStyle(() => ({
     transform: [{ translateX: position.get().x }, { translateY: position.get().y }],

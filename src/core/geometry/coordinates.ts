@@ -47,7 +47,7 @@ function readAngle(text: string): { degrees: number; side?: string } | null {
 const isEastWest = (side?: string): boolean => side === 'E' || side === 'W';
 const isNorthSouth = (side?: string): boolean => side === 'N' || side === 'S';
 
-/** Reads latitude and longitude in decimal degrees, or in degrees, minutes and seconds. Letters may swap the order. */
+/** Reads latitude and longitude in decimal degrees, or in degrees, minutes and seconds. Letters or labels may swap them. */
 export function parseCoordinates(typed: string): Result<LatLon, CoordinatesFault> {
   const text = tidy(typed);
   if (text === '') return failure('empty');
@@ -56,7 +56,7 @@ export function parseCoordinates(typed: string): Result<LatLon, CoordinatesFault
   const second = halves && readAngle(halves[2]);
   if (!first || !second) return failure('unreadable');
 
-  const [lat, lon] = isEastWest(first.side) ? [second, first] : [first, second];
+  const [lat, lon] = isEastWest(first.side) || /^\W*L[ON]/i.test(typed) ? [second, first] : [first, second];
   if (isEastWest(lat.side) || isNorthSouth(lon.side)) return failure('unreadable');
   if (Math.abs(lat.degrees) > 90) return failure('latitude');
   if (Math.abs(lon.degrees) > 180) return failure('longitude');

@@ -72,6 +72,11 @@ export function isInView({ width, height }: Size, { x, y }: Pixel, margin = 0): 
   return x >= margin && x <= width - margin && y >= margin && y <= height - margin;
 }
 
+export function keptInView({ width, height }: Size, { x, y }: Pixel): Pixel {
+  'worklet';
+  return { x: Math.max(0, Math.min(width, x)), y: Math.max(0, Math.min(height, y)) };
+}
+
 export function visibleBox(view: Viewport): Box {
   const halfWidth = view.width / 2 / pixelsPerDegree(view.zoom);
   return {

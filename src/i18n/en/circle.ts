@@ -23,11 +23,10 @@ export const circle = {
   'draft.redo': 'Redo',
   'draft.clear': 'Clear',
   'draft.finish': 'Finish',
-  'draft.editGeometry': 'Edit geometry',
   'readout.copyAll': 'Copy all',
 
   'circle.hintCentre': 'Tap the centre of your circle',
-  'circle.hintRadius': 'Drag the edge, or type a size',
+  'circle.hintRadius': 'Drag a handle, or type a size',
   'circle.setCentre': 'Set centre',
   'circle.useMyLocation': 'Use my location',
   'circle.centreHere': 'Put the centre here',

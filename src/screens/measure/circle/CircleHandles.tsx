@@ -8,7 +8,7 @@ import { bearingInView, radiusHandlePixel } from '@/core/geometry/circleOnScreen
 import { formatDecimal } from '@/core/geometry/coordinates';
 import { bearingDeg } from '@/core/geometry/sphere';
 import type { Circle } from '@/core/geometry/types';
-import { toGround, toPixel, type Pixel, type Viewport } from '@/core/geometry/viewport';
+import { keptInView, toGround, toPixel, type Pixel, type Viewport } from '@/core/geometry/viewport';
 import { withRimDragged } from '@/core/modes/circle';
 import { DISTANCE_UNIT_M } from '@/core/units/units';
 import { useFigures } from '@/hooks/useFigures';
@@ -65,7 +65,7 @@ export function CircleHandles({
         position={centre}
         onMove={(to) => {
           'worklet';
-          const moved = { ...circle, centre: toGround(view, to) };
+          const moved = { ...circle, centre: toGround(view, keptInView(view, to)) };
           drag.set({ circle: moved, finger: null });
           scheduleOnRN(show, moved);
         }}

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useMapLayer, useMapTap, useStillView } from '@/components/map/controller';
+import { useMapLayer, useMapState, useMapTap, useStillView, type MapController } from '@/components/map/controller';
 import type { Drawing } from '@/components/map/drawings';
 import { MapHint } from '@/components/map/MapHint';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
@@ -11,9 +11,14 @@ import { placeCentre, stepHistory, type CircleScene } from './actions';
 import { CentreButton } from './CentreButton';
 import { CircleHandles } from './CircleHandles';
 
+function Hint({ map, placed }: { map: MapController; placed: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const held = useMapState(map, (state) => state.held);
+  return !held && <MapHint text={t(placed ? 'circle.hintRadius' : 'circle.hintCentre')} />;
+}
+
 /** All that Circle mode puts on the map. */
 export function CircleOverlay(scene: CircleScene): ReactNode {
-  const { t } = useTranslation();
   const { map, slot } = scene;
   const { past, present: circle, future } = useCircleHistory(slot);
   const view = useStillView(map);
@@ -32,8 +37,8 @@ export function CircleOverlay(scene: CircleScene): ReactNode {
   const sized = past.some((earlier) => earlier && earlier.radiusM !== circle?.radiusM);
   return (
     <>
+      {!typing && !(circle && sized) && <Hint map={map} placed={circle !== null} />}
       {circle && view && <CircleHandles {...scene} circle={circle} view={view} />}
-      {!typing && !(circle && sized) && <MapHint text={t(circle ? 'circle.hintRadius' : 'circle.hintCentre')} />}
       <HistoryButtons
         map={map}
         can={{ undo: past.length > 0, redo: future.length > 0, clear: circle !== null }}

@@ -14,7 +14,7 @@ import { useSettingChoices } from '@/hooks/useSettingChoices';
 import type { ExactFigure, Figures } from '@/i18n/figures';
 import { useLiveRadiusM } from '@/store/circleDraft';
 import type { DraftSlot } from '@/store/drafts';
-import { SPACE, themedStyles, TOUCH_SIZE, TYPE } from '@/theme';
+import { RADIUS, SPACE, themedStyles, TOUCH_SIZE, TYPE } from '@/theme';
 import { FontContext } from '@/theme/fonts';
 import type { CircleEntry } from './useCircleEntry';
 
@@ -120,6 +120,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.m,
     paddingTop: SPACE.page,
     paddingBottom: 0,
+    borderRadius: RADIUS.input,
     fontSize: TYPE.title,
     color: colors.text,
   },

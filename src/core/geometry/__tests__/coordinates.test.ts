@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { formatDecimal, formatDms, parseCoordinates } from '../coordinates';
+
+test.each([
+  '23.5, 72.25',
+  '23.5 72.25',
+  '23.5,72.25',
+  '(23.5, 72.25)',
+  'Lat: 23.5, Long: 72.25',
+  'Latitude 23.5 Longitude 72.25',
+  '23,5 72,25',
+  '23,5; 72,25',
+  '23,5, 72,25',
+  '२३.५, ७२.२५',
+  '23.5° N, 72.25° E',
+  '72.25E 23.5N',
+  'E 72.25, N 23.5',
+  `23°30'00"N 72°15'00"E`,
+  `23º 30’ 0” n, 72º 15’ 0” e`,
+  `23°30' 72°15'`,
+  'N 23 30.0 E 72 15.0',
+  '23 30 0 72 15 0',
+  '23:30:00, 72:15:00',
+])('reads %j', (typed) => expect(parseCoordinates(typed)).toEqual({ ok: true, value: { lat: 23.5, lon: 72.25 } }));
+
+test('the sign covers the minutes too', () => {
+  expect(parseCoordinates(`-0°30', 0°15'W`).value).toEqual({ lat: -0.5, lon: -0.25 });
+});
+
+test.each([
+  ['', 'empty'],
+  ['23.5', 'unreadable'],
+  ['23,5', 'unreadable'],
+  ['23,5,72,25', 'unreadable'],
+  [`23°30'`, 'unreadable'],
+  [`23°61'N 72°E`, 'unreadable'],
+  ['23N 72S', 'unreadable'],
+  ['-23N 72E', 'unreadable'],
+  ['Lon 72.25, Lat 23.5x', 'unreadable'],
+  ['near the well', 'unreadable'],
+  ['95, 72', 'latitude'],
+  ['23, 181', 'longitude'],
+])('refuses %j as %s', (typed, fault) => expect(parseCoordinates(typed)).toEqual({ ok: false, fault }));
+
+test('words for the axes settle the order', () => {
+  expect(parseCoordinates('Lng: 72.25, Lat: 23.5').value).toEqual({ lat: 23.5, lon: 72.25 });
+});
+
+test('reads back what it writes, and never writes 60 seconds', () => {
+  const angle = (most) => fc.double({ min: -most, max: most, noNaN: true });
+  fc.assert(
+    fc.property(angle(90), angle(180), (lat, lon) => {
+      for (const [format, within] of [
+        [formatDecimal, 5.1e-7],
+        [formatDms, 0.051 / 3600],
+      ]) {
+        const { value } = parseCoordinates(format({ lat, lon }));
+        expect(Math.max(Math.abs(value.lat - lat), Math.abs(value.lon - lon))).toBeLessThan(within);
+      }
+    }),
+    { seed: 3, numRuns: 500 },
+  );
+  expect(formatDms({ lat: 22.9999999, lon: -72.5 })).toBe('23°00′00.0″N 72°30′00.0″W');
+});
