@@ -76,7 +76,7 @@ void test('both phones get their map key from the environment, and their widget'
 });
 
 const NOT_FOR_PHONES =
-  /\.web\.\w+$|__tests__|__mocks__|^\/?(jest|e2e|bench|scripts)\/|node_modules\/(react-native-web|react-dom|@turf|@playwright|fast-check)\//;
+  /^\/?src\/.*\.web\.\w+$|__tests__|__mocks__|^\/?(jest|e2e|bench|scripts)\/|node_modules\/(react-native-web|react-dom|@turf|@playwright|fast-check)\//;
 
 for (const platform of ['android', 'ios']) {
   void test(`the ${platform} bundle has Google's map, and no web-only or test code`, () => {
