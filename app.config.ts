@@ -65,7 +65,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification.png', color: '#D97706' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],
-    'expo-localization',
+    // The app mirrors itself for Urdu, without a restart.
+    ['expo-localization', { supportsRTL: false }],
     ...widgetPlugins,
   ],
 };
