@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { deleteCachedPictures } from '@/services/device/cachedPictures';
 import { eraseRecords } from '@/services/erase';
 import { deleteExports } from '@/services/files/share';
 import { showFailure } from '@/store/notice';
@@ -10,6 +11,7 @@ export function useEraseAll(): UseMutationResult<void, Error, void> {
   return useMutation<void, Error, void>({
     async mutationFn() {
       deleteExports();
+      deleteCachedPictures();
       await eraseRecords();
       resetStores();
     },

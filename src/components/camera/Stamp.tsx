@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Image, PixelRatio, Platform, StyleSheet, View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { i18n } from '@/i18n';
 import { MAP_INK } from '@/theme';
 import { Directed } from '../Directed';
@@ -66,8 +66,10 @@ function Easel({ picture: { uri, width, height }, lines, resolve, reject }: Job)
 }
 
 interface Stamper {
-  /** Gives a copy of the picture, in the cache, with the lines burnt in under it. */
+  /** Gives a temporary copy of the picture, with the lines burnt in under it. */
   stamp(picture: Picture, lines: readonly string[]): Promise<string>;
+  /** Deletes that copy, which may lie outside the app's cache. */
+  release(uri: string): void;
   /** To be rendered anywhere on the screen. Null between pictures. */
   easel: ReactNode;
 }
@@ -77,6 +79,7 @@ export function useStamper(): Stamper {
   return {
     stamp: (picture, lines) =>
       new Promise<string>((resolve, reject) => setJob({ picture, lines, resolve, reject })).finally(() => setJob(null)),
+    release: releaseCapture,
     easel: job && <Easel {...job} />,
   };
 }

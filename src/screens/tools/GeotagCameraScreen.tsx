@@ -34,7 +34,7 @@ export function GeotagCameraScreen({ route }: ScreenProps<'GeotagCamera'>): Reac
   const [fieldId, setFieldId] = useState(route.params.fieldId ?? null);
   const { fix, problem } = useLiveFix();
   const address = useAddress(fix);
-  const { stamp, easel } = useStamper();
+  const { stamp, release, easel } = useStamper();
   const addPhotos = useAddPhotos();
   const recent = usePhotos(fieldId).data?.slice(0, RECENT_PHOTOS) ?? [];
 
@@ -48,8 +48,15 @@ export function GeotagCameraScreen({ route }: ScreenProps<'GeotagCamera'>): Reac
 
   function save(photos: readonly NewPhoto[]): void {
     if (photos.length === 0) return;
-    const onSuccess = (): void => showNotice(t(fieldId ? 'place.saved' : 'place.savedUnfiled'));
-    addPhotos.mutate({ fieldId, photos }, { onSuccess });
+    addPhotos.mutate(
+      { fieldId, photos },
+      {
+        onSuccess() {
+          for (const { uri, stamped } of photos) if (stamped) release(uri);
+          showNotice(t(fieldId ? 'place.saved' : 'place.savedUnfiled'));
+        },
+      },
+    );
   }
 
   async function capture(picture: Picture): Promise<void> {

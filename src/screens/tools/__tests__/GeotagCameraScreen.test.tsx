@@ -3,7 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Image, PixelRatio } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { getAddress } from '@/services/address/getAddress';
 import { watchLiveFix } from '@/services/location/liveFix';
 import { saveWithPhotos } from '@/services/photos/album';
@@ -22,7 +22,7 @@ jest.mock('expo-camera', () => {
   };
 });
 jest.mock('expo-intent-launcher', () => ({}));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 jest.mock('@/services/permissions/location', () => ({ checkLocationAccess: async () => 'granted' }));
 jest.mock('@/services/location/liveFix', () => ({ watchLiveFix: jest.fn(() => () => {}) }));
 jest.mock('@/services/address/getAddress', () => ({ getAddress: jest.fn() }));
@@ -116,6 +116,7 @@ test('a photo that could not be saved is kept for another try', async () => {
   fireEvent.press(await screen.findByTestId('geotag-retry'));
   await waitFor(() => expect(saveWithPhotos).toHaveBeenCalledTimes(2));
   expect(await saved()).toMatchObject([{ uri: 'stamped', lat: 22.3 }]);
+  await waitFor(() => expect(releaseCapture.mock.calls).toEqual([['stamped']]));
 });
 
 test('with the camera refused, a gallery photo is saved, with no stamp or position', async () => {

@@ -46,7 +46,15 @@ jest.mock('../../../../node_modules/expo-widgets/build/ExpoWidgets', () => ({
 
 jest.mock('expo-file-system', () => ({
   Paths: { document: 'documents', cache: 'cache' },
-  Directory: class {},
+  Directory: class {
+    constructor(...path) {
+      this.inside = [...mockHome.files.keys()].filter((file) => file.startsWith(`${path.join('/')}/`));
+      this.exists = this.inside.length > 0;
+    }
+    delete() {
+      for (const file of this.inside) mockHome.files.delete(file);
+    }
+  },
   File: class {
     constructor(...path) {
       this.path = path.join('/');
@@ -95,6 +103,7 @@ test('the widget follows saves, edits, deletions, settings and "Delete all data"
     await shows('Fence', '111.20 m');
   }
 
+  mockHome.files.set('cache/Camera/unsaved.jpg', 'Fence').set('cache/exports/all.kml', 'Fence');
   await act(() => result.current.mutateAsync());
   await shows('No fields');
   expect(useSettings.getState().areaUnit).toBe('acre');

@@ -1,0 +1,2 @@
+/** A browser holds unsaved pictures in memory only. */
+export function deleteCachedPictures(): void {}
