@@ -1,19 +1,19 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMapLayer, useMapState, type MapController } from '@/components/map/controller';
+import { useMapLayer, useMapState } from '@/components/map/controller';
 import { MapLabel } from '@/components/map/Dot';
 import type { Drawing } from '@/components/map/drawings';
 import { MapButton } from '@/components/map/MapButton';
 import { MapHint } from '@/components/map/MapHint';
 import { trackPoints } from '@/core/geometry/track';
 import { isInView, toPixel } from '@/core/geometry/viewport';
-import { previewLoops, readPath, shownSketch, type LoopAreas, type PathState } from '@/core/modes/path';
+import { previewLoops, readPath, shownSketch, type LoopAreas } from '@/core/modes/path';
 import { useFigures } from '@/hooks/useFigures';
 import { usePaths } from '@/store/paths';
 import { SPACE } from '@/theme';
 import { MapWarning } from './MapWarning';
-import { lineDrawings, ringDrawings } from './pathDrawings';
+import { keptDrawing, lineDrawings, ringDrawings } from './pathDrawings';
 import { PathTools } from './PathTools';
 import { usePathDraft, type PathScene } from './scene';
 
@@ -24,20 +24,9 @@ function useLoopsText(): (areas: LoopAreas) => string {
     `${t('path.kept', { area: figures.area(keptM2) })}\n${t('path.dropped', { area: figures.area(droppedM2) })}`;
 }
 
-/** Remove loops, with what it would keep outlined on the map. */
-function LoopsOffer({ map, state, onPress }: { map: MapController; state: PathState; onPress(): void }): ReactNode {
+function LoopsOffer({ areas, onPress }: { areas: LoopAreas | null; onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const loopsText = useLoopsText();
-  const { holesM2, history } = state;
-  // Working it out takes the whole path, so it waits until the path is at rest.
-  const resting = state.recorder.status === 'recording' || state.dragged ? null : history.present;
-  const areas = useMemo(() => resting && previewLoops(resting, holesM2), [resting, holesM2]);
-  const kept = useMemo(
-    (): Drawing[] =>
-      areas ? [{ id: 'kept', ink: 'second', shape: { type: 'polygon', vertices: areas.ring, holes: [] } }] : [],
-    [areas],
-  );
-  useMapLayer(map, 'loops', kept);
   return (
     <>
       {areas && (
@@ -66,13 +55,18 @@ export function PathOverlay(scene: PathScene): ReactNode {
   const { map, slot, start } = scene;
   const [state, send] = usePathDraft(scene);
   const loopsText = useLoopsText();
-  const { type, holes, notice } = state;
+  const { type, holes, holesM2, notice } = state;
   const { track } = shownSketch(state);
   const { crossings } = useMemo(() => readPath(state), [state]);
   const sized = useMapState(map, ({ view }) => view.width > 0);
   useEffect(() => {
     if (sized) reveal({ map, slot, start });
   }, [map, slot, start, sized]);
+
+  // Working out what Remove loops would keep takes the whole path, so it waits until the path is at rest.
+  const resting = state.recorder.status !== 'recording' && !state.dragged;
+  const tangled = resting && crossings.length > 0 ? state.history.present : null;
+  const loops = useMemo(() => tangled && previewLoops(tangled, holesM2), [tangled, holesM2]);
 
   const holeDrawings = useMemo(
     () =>
@@ -88,8 +82,9 @@ export function PathOverlay(scene: PathScene): ReactNode {
       ...(type === 'polygon' ? ringDrawings(track, holes, crossings) : []),
       ...holeDrawings,
       ...lineDrawings(track, 'field'),
+      ...(loops ? [keptDrawing(loops.ring)] : []),
     ],
-    [type, track, holes, crossings, holeDrawings],
+    [type, track, holes, crossings, holeDrawings, loops],
   );
   useMapLayer(map, 'path', drawings);
 
@@ -114,7 +109,7 @@ export function PathOverlay(scene: PathScene): ReactNode {
         state={state}
         send={send}
         tappable={slot !== 'walk'}
-        offer={crossings.length > 0 && <LoopsOffer map={map} state={state} onPress={removeLoops} />}
+        offer={crossings.length > 0 && <LoopsOffer areas={loops} onPress={removeLoops} />}
       />
       {message()}
     </>

@@ -34,3 +34,8 @@ export function ringDrawings(track: Track, holes: LatLon[][], crossings: readonl
     ...crossings.slice(-MOST_MARKS).map((at, index): Drawing => ({ id: `crossing${index}`, ink: 'alert', at })),
   ];
 }
+
+/** The loop that Remove loops would keep. */
+export function keptDrawing(vertices: LatLon[]): Drawing {
+  return { id: 'kept', ink: 'second', shape: { type: 'polygon', vertices, holes: [] } };
+}
