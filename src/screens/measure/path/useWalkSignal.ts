@@ -3,8 +3,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { FIELD_ZOOM, useMapLayer, type MapController } from '@/components/map/controller';
 import type { Drawing } from '@/components/map/drawings';
 import { isInView, toPixel } from '@/core/geometry/viewport';
-import { queryClient } from '@/hooks/queries';
-import { useLocationAccess } from '@/hooks/useLocation';
+import { recheckLocationAccess, useLocationAccess } from '@/hooks/useLocation';
 import type { Fix } from '@/services/location/fix';
 import type { LocationAccess } from '@/services/permissions/types';
 import { holdSignal, useSignal, type Signal } from '@/store/walking';
@@ -24,7 +23,7 @@ export function useWalkSignal(wanted: boolean): { access: LocationAccess | undef
   const inDoubt = active && (signal === 'lost' || access === 'off');
   useEffect(() => {
     if (!inDoubt) return;
-    const timer = setInterval(() => void queryClient.invalidateQueries({ queryKey: ['locationAccess'] }), RECHECK_MS);
+    const timer = setInterval(recheckLocationAccess, RECHECK_MS);
     return () => clearInterval(timer);
   }, [inDoubt]);
 
