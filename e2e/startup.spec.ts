@@ -1,0 +1,22 @@
+import { byId, expect, openApp, test } from './support/app';
+import { exposeDatabase, runSql } from './support/database';
+
+test('onboarding is passed once, and a second tab is told why it cannot open', async ({ page, context }) => {
+  await openApp(page, { areaUnit: 'bigha' });
+  await page.reload();
+  await expect(byId(page, 'tab-dashboard')).toBeVisible();
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('The app is open in another tab.')).toBeVisible();
+});
+
+test('data from a newer release gets a clear message, also on another try', async ({ page }) => {
+  await exposeDatabase(page);
+  await openApp(page);
+  await runSql(page, 'PRAGMA user_version = 999');
+  await page.reload();
+  await expect(page.getByText('It was saved by a newer version of this app.')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Nothing was deleted.')).toBeVisible();
+});

@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import { byId, sheetClosed } from './app';
+import { tapMap } from './map';
+import { SQUARE, tapMetres } from './paths';
+import { addCost, addReminder, measureCircle, pickPhotos } from './records';
+
+/** Goes through every screen and the main sheets of a new install, and calls `look` on each. */
+export async function tour(page: Page, look: (name: string) => Promise<void>) {
+  const press = (id: string) => byId(page, id).click();
+  const see = async (name: string) => {
+    await page.waitForTimeout(500);
+    await look(name);
+  };
+  const visit = async (id: string, leave = 'back') => {
+    await press(id);
+    await see(id);
+    await press(leave);
+    await sheetClosed(page);
+  };
+
+  await page.goto('/');
+  for (let step = 1; step <= 5; step++) {
+    await byId(page, 'onboarding-next').waitFor();
+    await see(`onboarding-${step}`);
+    await press('onboarding-next');
+  }
+  await see('dashboard-empty');
+  await visit('tab-new', 'sheet-close');
+
+  await press('tab-measure');
+  await byId(page, 'scale-bar').waitFor();
+  await tapMap(page);
+  await see('circle');
+  for (const id of ['all-units', 'set-centre', 'map-options']) await visit(id, 'sheet-close');
+  await press('mode-tap');
+  await tapMetres(page, SQUARE);
+  await see('tap');
+  await visit('mode-walk', 'mode-walk');
+  await visit('mode-distance', 'mode-distance');
+
+  await measureCircle(page);
+  await byId(page, 'field-name').fill('North pivot');
+  await see('save-field');
+  await press('save-field');
+  await byId(page, 'field-area-m2').waitFor();
+  await see('field');
+  await addCost(page, '500');
+  await addReminder(page, '2040-01-31', '06:30');
+  await pickPhotos(page, 1);
+  await byId(page, 'photo-tile').waitFor();
+  await see('field-records');
+  const screens = ['edit-field', 'edit-geometry', 'split', 'navigate', 'export', 'photo-tile', 'add-point'];
+  for (const id of [...screens, 'add-activity', 'add-reminder']) await visit(id);
+  await visit('delete-field', 'sheet-close');
+  await press('back');
+
+  await press('tab-dashboard');
+  await see('dashboard');
+  await visit('reminders');
+  await press('tab-fields');
+  await see('fields');
+  await visit('import');
+  await press('tab-tools');
+  await see('tools');
+  for (const tool of ['MyLocation', 'Navigate', 'Converter', 'GeotagCamera', 'Unfiled', 'Settings']) {
+    await visit(`tool-${tool}`);
+  }
+}

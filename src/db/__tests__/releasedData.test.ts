@@ -1,0 +1,95 @@
+import { copyFileSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+// Each released version keeps a database here that it wrote itself. None is ever rewritten.
+const VERSION_1 = join(__dirname, 'fixtures/version-1.db');
+
+let path;
+
+beforeEach(() => {
+  jest.resetModules();
+  path = join(mkdtempSync(join(tmpdir(), 'land-')), 'land.db');
+  copyFileSync(VERSION_1, path);
+  require('@jest-support/sqlite').disk.path = path;
+});
+afterEach(() => rmSync(join(path, '..'), { recursive: true }));
+
+const read = (file, query, ...args) => require('../connection').withDb((db) => require(`../${file}`)[query](db, ...args));
+
+test("version 1's records open whole", async () => {
+  const [circle, paddy, fence, ...parts] = await read('fields', 'getAllFields');
+  const [group] = await read('groups', 'getGroups');
+
+  expect(group.name).toBe('खरीफ़');
+  expect(circle).toMatchObject({
+    name: 'कुआँ वाला खेत',
+    notes: 'Line one\nLine two',
+    groupId: group.id,
+    shape: { type: 'circle', centre: { lat: 23.5, lon: 72.25 }, radiusM: 36.576 },
+    areaM2: Math.PI * 36.576 ** 2,
+  });
+  expect(paddy.shape.vertices[2]).toEqual({ lat: 20.002, lon: 75.002 });
+  expect(paddy.shape.holes[0][2]).toEqual({ lat: 20.0004, lon: 75.0004 });
+  expect(fence).toMatchObject({ source: 'walk', lengthM: expect.closeTo((6371008.8 * 0.001 * Math.PI) / 180, 5) });
+  expect(parts.map(({ name, parentId }) => [name, parentId])).toEqual([
+    ['Paddy/1', paddy.id],
+    ['Paddy/2', paddy.id],
+  ]);
+  expect(await read('fieldLists', 'searchFields', { text: 'कुआँ', order: 'name', limit: 9 })).toMatchObject([{ id: circle.id }]);
+  expect(await read('photos', 'getRecentPhotos')).toMatchObject([
+    { fieldId: null, fileUri: 'plain.jpg', stamped: false },
+    { fieldId: circle.id, fileUri: 'stamped.jpg', lat: 23.5, address: 'Mehsana, Gujarat', stamped: true },
+  ]);
+  expect(await read('points', 'getAllPoints')).toMatchObject([
+    { fieldId: circle.id, name: 'Pump', lat: 23.5001, altitudeM: 81.5 },
+    { fieldId: null, name: 'Gate' },
+  ]);
+  expect(await read('activities', 'getActivities', circle.id, 9)).toMatchObject([
+    { type: 'sowing', date: '2027-01-02', description: 'Wheat', amountPaise: 50010, quantity: 12.5, quantityUnit: 'kg' },
+  ]);
+  expect(await read('reminders', 'getOpenReminders')).toMatchObject([
+    { fieldId: circle.id, dueAt: '2027-01-31T03:30:00.000Z', repeat: 'monthly' },
+  ]);
+  expect(await read('reminders', 'getDoneReminders', 9)).toMatchObject([{ type: 'payment' }]);
+  expect(await read('weather', 'getStoredForecast', circle.id, '23.50,72.25')).toMatchObject({
+    days: [{ sky: 'clear', highC: 27.5, rainChance: null }],
+  });
+});
+
+test("version 1's settings and measurements in progress come back", async () => {
+  const { useSettings } = require('@/store/settings');
+  const { circleHistory } = require('@/store/circleDraft');
+  const { usePaths } = require('@/store/paths');
+  const { useMapMemory } = require('@/store/mapMemory');
+  await require('@/store/stored').restoreStores();
+
+  expect(useSettings.getState()).toMatchObject({
+    onboarded: true,
+    language: 'hi',
+    theme: 'dark',
+    areaUnit: 'bigha',
+    distanceUnit: 'ft',
+    bighaState: 'gujarat',
+    bighaM2: { gujarat: 2378 },
+    marlaM2: 20.903184,
+    currencySymbol: 'Rs',
+  });
+  expect(circleHistory('circle')).toMatchObject({ past: [null, { radiusM: 40 }], present: { radiusM: 45.5 } });
+  expect(usePaths.getState().walk).toMatchObject({ recorder: { status: 'paused' }, history: { present: { track: { count: 70 } } } });
+  expect(useMapMemory.getState()).toEqual({ camera: { centre: { lat: 21, lon: 76 }, zoom: 17 }, mapType: 'terrain' });
+});
+
+test.each([
+  // SQLite's header holds user_version at byte 60.
+  ['from a newer release', (bytes) => bytes.writeUInt32BE(999, 60), () => require('../connection').NewerDatabaseError],
+  ['that is damaged', (bytes) => bytes.fill(7, 0, 100), () => 'not a database'],
+])('a database %s is refused, and no byte of it changes', async (_, spoil, expected) => {
+  const bytes = readFileSync(path);
+  spoil(bytes);
+  writeFileSync(path, bytes);
+
+  await expect(require('@/store/stored').restoreStores()).rejects.toThrow(expected());
+  await expect(require('../state').writeState('settings', {})).rejects.toThrow(expected());
+  expect(readFileSync(path).equals(bytes)).toBe(true);
+});
