@@ -56,7 +56,7 @@ const square = { alignItems: 'center', justifyContent: 'center', borderRadius: R
 
 const useStyles = themedStyles((colors) => ({
   square,
-  button: { ...square, flexDirection: 'row', gap: SPACE.s, paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
+  button: { ...square, flexDirection: 'row', gap: 6, paddingHorizontal: 10, paddingVertical: SPACE.xs },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },

@@ -19,8 +19,9 @@ export function BigFigure({ number, unit, testID }: { number: string; unit: stri
       <Text size="readout" maxFontSizeMultiplier={1.3} style={{ fontSize }}>
         {number}
       </Text>
+      <Text> </Text>
       <Text size={unit.length > 8 ? 'small' : 'title'} tone="accentText" bold style={styles.unit}>
-        {` ${unit}`}
+        {unit}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useContext, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
+import { useDirection } from '@/hooks/useDirection';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE, TYPE, useColors } from '@/theme';
 import { FontContext } from '@/theme/fonts';
 import { Text } from './Text';
@@ -20,6 +21,11 @@ export const useInputStyles = themedStyles((colors) => ({
   invalid: { borderColor: colors.error },
 }));
 
+/** An input aligns by its own text, so typed digits would stand apart from an Urdu label. */
+export function useInputFont(weight: 'regular' | 'bold'): TextStyle {
+  return { fontFamily: useContext(FontContext)[weight], textAlign: useDirection() === 'rtl' ? 'right' : 'left' };
+}
+
 export function FieldError({ error }: { error?: string }): ReactNode {
   if (!error) return null;
   return (
@@ -39,7 +45,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hideLabel, error, style, ...props }: TextFieldProps): ReactNode {
   const styles = useInputStyles();
-  const font = { fontFamily: useContext(FontContext).regular };
+  const font = useInputFont('regular');
   return (
     <View style={styles.field}>
       {!hideLabel && <Text tone="muted">{label}</Text>}

@@ -2,6 +2,9 @@
 export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+  -- Lets one statement both store and remove keys.
+  CREATE TRIGGER forget_state AFTER INSERT ON state WHEN new.value = 'null'
+    BEGIN DELETE FROM state WHERE key = new.key; END;
 
   CREATE TABLE groups (
     id TEXT PRIMARY KEY NOT NULL,

@@ -1,4 +1,5 @@
-import { inTransaction, withDb } from './connection';
+import type { SQLiteStatement } from 'expo-sqlite';
+import { withDb } from './connection';
 
 /** Settings, the map's position and measurements in progress, as JSON by key. */
 export async function readState(): Promise<Map<string, unknown>> {
@@ -8,17 +9,19 @@ export async function readState(): Promise<Map<string, unknown>> {
 
 const unsaved = new Map<string, unknown>();
 
-/** Stores `value`, or removes the key for undefined. Calls made together are stored in one transaction. */
-export async function writeState(key: string, value: unknown): Promise<void> {
+/** Kept prepared, so that a change reaches the disk in one trip to the database's thread, before the app can be killed. */
+let store: SQLiteStatement | undefined;
+
+/** Stores `value`, or removes the key for undefined. Calls made together are stored together or not at all. */
+export function writeState(key: string, value: unknown): Promise<void> {
   unsaved.set(key, value);
-  let batch: [string, unknown][] = [];
-  await inTransaction(async (db) => {
-    batch = [...unsaved];
-    for (const [name, latest] of batch) {
-      if (latest === undefined) await db.runAsync('DELETE FROM state WHERE key = ?', name);
-      else await db.runAsync('INSERT OR REPLACE INTO state VALUES (?, ?)', name, JSON.stringify(latest));
-    }
+  return withDb(async (db) => {
+    store ??= await db.prepareAsync('INSERT OR REPLACE INTO state SELECT key, value FROM json_each(?)');
+    const batch = [...unsaved];
+    if (batch.length === 0) return;
+    const texts = batch.map(([name, latest]) => [name, JSON.stringify(latest ?? null)]);
+    await store.executeAsync(JSON.stringify(Object.fromEntries(texts)));
+    // Only now: what a failed write held goes out again with the next one.
+    for (const [name, saved] of batch) if (unsaved.get(name) === saved) unsaved.delete(name);
   });
-  // Only now: what a failed write held goes out again with the next one.
-  for (const [name, saved] of batch) if (unsaved.get(name) === saved) unsaved.delete(name);
 }

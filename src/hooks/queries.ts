@@ -16,6 +16,8 @@ export function useDbQuery<Value>(key: readonly unknown[], read: (db: Db) => Pro
 }
 
 export function refreshDbQueries(): Promise<void> {
+  // A screen that opens later must not start from what was true before the write.
+  queryClient.removeQueries({ queryKey: ['db'], type: 'inactive' });
   return queryClient.invalidateQueries({ queryKey: ['db'] });
 }
 

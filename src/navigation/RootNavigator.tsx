@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createStackNavigator } from '@react-navigation/stack';
 import { useContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
 import { useDirection } from '@/hooks/useDirection';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { ActivityEditorScreen } from '@/screens/activities/ActivityEditorScreen';
@@ -26,6 +27,9 @@ import { useSettings } from '@/store/settings';
 import { PALETTES, SchemeContext } from '@/theme';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
+
+// Off by default in a browser, where a tab that is left would stay within the keyboard's reach.
+enableScreens();
 
 const Stack = createStackNavigator<Routes>();
 // In a browser, a card scrolls only with a flex of 1.

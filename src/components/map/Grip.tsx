@@ -21,6 +21,8 @@ export interface GripLook {
   icon?: IconName;
   small?: boolean;
   selected?: boolean;
+  /** For a handle that must stay within reach. Others pass under the map's buttons. */
+  overButtons?: boolean;
   testID?: string;
 }
 
@@ -82,7 +84,7 @@ export function Grip({ map, position, onMove, onRelease, onStep, ...look }: Prop
       onDown={onDown}
       onDrag={onDrag}
       onUp={onUp}
-      style={[styles.target, placed]}
+      style={[styles.target, look.overButtons && styles.overButtons, placed]}
       testID={look.testID}
       {...adjustable({ t, label: look.label, value: look.value, onStep, onPress: () => onRelease(false) })}
     >
@@ -108,6 +110,7 @@ const styles = StyleSheet.create({
     height: TOUCH_SIZE,
     cursor: 'pointer',
   },
+  overButtons: { zIndex: 2 },
   casing: { width: 32, height: 32, padding: 2, borderRadius: TOUCH_SIZE, backgroundColor: MAP_INK.casing },
   small: { width: 20, height: 20 },
   knob: { ...centred, flex: 1, borderWidth: 2, borderColor: MAP_INK.light, backgroundColor: MAP_INK.line },

@@ -66,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   worded: { paddingHorizontal: SPACE.m },
-  corner: { position: 'absolute', pointerEvents: 'box-none' },
+  corner: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
   topLeft: { top: 2, left: 2, bottom: 48, flexWrap: 'wrap' },
   topRight: { top: 2, right: 2, bottom: 48, flexWrap: 'wrap-reverse' },
   bottomRight: { bottom: 2, right: 2 },

@@ -15,7 +15,8 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(join(path, '..'), { recursive: true }));
 
-const read = (file, query, ...args) => require('../connection').withDb((db) => require(`../${file}`)[query](db, ...args));
+const read = (file, query, ...args) =>
+  require('../connection').withDb((db) => require(`../${file}`)[query](db, ...args));
 
 test("version 1's records open whole", async () => {
   const [circle, paddy, fence, ...parts] = await read('fields', 'getAllFields');
@@ -36,7 +37,9 @@ test("version 1's records open whole", async () => {
     ['Paddy/1', paddy.id],
     ['Paddy/2', paddy.id],
   ]);
-  expect(await read('fieldLists', 'searchFields', { text: 'कुआँ', order: 'name', limit: 9 })).toMatchObject([{ id: circle.id }]);
+  expect(await read('fieldLists', 'searchFields', { text: 'कुआँ', order: 'name', limit: 9 })).toMatchObject([
+    { id: circle.id },
+  ]);
   expect(await read('photos', 'getRecentPhotos')).toMatchObject([
     { fieldId: null, fileUri: 'plain.jpg', stamped: false },
     { fieldId: circle.id, fileUri: 'stamped.jpg', lat: 23.5, address: 'Mehsana, Gujarat', stamped: true },
@@ -46,13 +49,20 @@ test("version 1's records open whole", async () => {
     { fieldId: null, name: 'Gate' },
   ]);
   expect(await read('activities', 'getActivities', circle.id, 9)).toMatchObject([
-    { type: 'sowing', date: '2027-01-02', description: 'Wheat', amountPaise: 50010, quantity: 12.5, quantityUnit: 'kg' },
+    {
+      type: 'sowing',
+      date: '2027-01-02',
+      description: 'Wheat',
+      amountPaise: 50010,
+      quantity: 12.5,
+      quantityUnit: 'kg',
+    },
   ]);
   expect(await read('reminders', 'getOpenReminders')).toMatchObject([
     { fieldId: circle.id, dueAt: '2027-01-31T03:30:00.000Z', repeat: 'monthly' },
   ]);
   expect(await read('reminders', 'getDoneReminders', 9)).toMatchObject([{ type: 'payment' }]);
-  expect(await read('weather', 'getStoredForecast', circle.id, '23.50,72.25')).toMatchObject({
+  expect(await read('weather', 'getStoredForecast', circle.id, 'latitude=23.50&longitude=72.25')).toMatchObject({
     days: [{ sky: 'clear', highC: 27.5, rainChance: null }],
   });
 });
@@ -76,7 +86,10 @@ test("version 1's settings and measurements in progress come back", async () => 
     currencySymbol: 'Rs',
   });
   expect(circleHistory('circle')).toMatchObject({ past: [null, { radiusM: 40 }], present: { radiusM: 45.5 } });
-  expect(usePaths.getState().walk).toMatchObject({ recorder: { status: 'paused' }, history: { present: { track: { count: 70 } } } });
+  expect(usePaths.getState().walk).toMatchObject({
+    recorder: { status: 'paused' },
+    history: { present: { track: { count: 70 } } },
+  });
   expect(useMapMemory.getState()).toEqual({ camera: { centre: { lat: 21, lon: 76 }, zoom: 17 }, mapType: 'terrain' });
 });
 

@@ -70,6 +70,7 @@ export function CircleHandles({
           scheduleOnRN(show, moved);
         }}
         onRelease={release}
+        overButtons
         onStep={(direction) => placeCentre({ map, slot }, stepped(view, circle.centre, direction))}
         icon="arrows-alt"
         label={t('figure.centre')}
@@ -86,6 +87,7 @@ export function CircleHandles({
           scheduleOnRN(show, resized);
         }}
         onRelease={release}
+        overButtons
         onStep={({ x, y }) => nudgeRadius(slot, x > y ? 1 : -1)}
         icon="arrows-alt-h"
         label={t('figure.radius')}

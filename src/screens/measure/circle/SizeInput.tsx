@@ -1,10 +1,10 @@
-import { memo, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ChoiceSheet } from '@/components/SelectField';
 import { Text } from '@/components/Text';
-import { useInputStyles } from '@/components/TextField';
+import { useInputFont, useInputStyles } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import { quantityOf, type Quantity } from '@/core/modes/circleEntry';
 import { AREA_DECIMALS } from '@/core/units/format';
@@ -15,7 +15,6 @@ import type { ExactFigure, Figures } from '@/i18n/figures';
 import { useLiveRadiusM } from '@/store/circleDraft';
 import type { DraftSlot } from '@/store/drafts';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE, TYPE } from '@/theme';
-import { FontContext } from '@/theme/fonts';
 import type { CircleEntry } from './useCircleEntry';
 
 function shownValue(figures: Figures, radiusM: number | undefined, quantity: Quantity): ExactFigure {
@@ -102,7 +101,7 @@ export function SizeInput({ slot, quantity, entry, onEntered }: Props): ReactNod
         autoFocus={onEntered !== undefined}
         selectTextOnFocus
         maxFontSizeMultiplier={1.5}
-        style={[styles.input, { fontFamily: useContext(FontContext).bold }]}
+        style={[styles.input, useInputFont('bold')]}
         testID={`${quantity}-input`}
       />
       <UnitButton area={quantity === 'area'} />
