@@ -1,6 +1,6 @@
 import { byId, expect, openApp, sheetClosed, test } from './support/app';
 import { exposeDatabase, runSql } from './support/database';
-import { drag, fingerOf, middleOf, mouseOf, tapMap } from './support/map';
+import { drag, fingerOf, middleOf, mouseOf, tapMap, type Pointer } from './support/map';
 import { addCost, all, backToTab, countPhotoFiles, measureCircle, pickPhotos, saveCircle } from './support/records';
 
 test.use({
@@ -87,8 +87,13 @@ test('Fields sorts, searches, moves and deletes, with a swipe or without', async
   await byId(page, 'field-search').fill('');
   await expect(rows).toHaveCount(3);
 
-  await drag(await fingerOf(page), await middleOf(rows.last()), -160, 0);
-  await byId(page, 'swipe-move').click();
+  // A row that has only just been drawn may not be listening yet.
+  const swipeTo = (action: string, pointer: Pointer) =>
+    expect(async () => {
+      await drag(pointer, await middleOf(rows.last()), -160, 0);
+      await byId(page, action).click({ timeout: 5000 });
+    }).toPass();
+  await swipeTo('swipe-move', await fingerOf(page));
   await byId(page, 'group-new').click();
   await byId(page, 'group-name').fill('River');
   await byId(page, 'save-group').click();
@@ -96,8 +101,7 @@ test('Fields sorts, searches, moves and deletes, with a swipe or without', async
   await expect(all(page, 'group-heading')).toHaveText(['River', 'No group']);
   await expect(rows.first()).toHaveText(/^नदी/);
 
-  await drag(await mouseOf(page), await middleOf(rows.last()), -160, 0);
-  await byId(page, 'swipe-delete').click();
+  await swipeTo('swipe-delete', await mouseOf(page));
   await byId(page, 'confirm-cancel').click();
   await sheetClosed(page);
   await page.getByRole('button', { name: 'More for plot 2' }).click();

@@ -30,7 +30,7 @@ test('check 11: offline, a field shows its cached forecast and the age of it', a
   await expect(byId(page, 'weather-fault')).toContainText('Offline');
   await expect(byId(page, 'weather-age')).toHaveText('Updated 3 h ago');
   await expect(all(page, 'weather-day')).toHaveText([
-    /Sat, 30 Jan 202728° \/ 0°Rain · Rain 12\.5 mm \(80%\) · Wind 9 km\/h$/,
+    /Sat, 30 Jan 202728° \/ 0°Rain 12\.5 mm \(80%\) · Wind 9 km\/h$/,
     /^Sun, 31 Jan 2027– \/ 12°$/,
   ]);
   await expect(page.getByText('Open-Meteo.com')).toBeVisible();

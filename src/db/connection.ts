@@ -29,7 +29,8 @@ async function migrate(db: Db): Promise<void> {
 async function open(): Promise<Db> {
   const db = await openDatabaseAsync('land.db');
   try {
-    await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    // A first search reads a whole index from storage, and larger pages make that a quarter as many reads.
+    await db.execAsync('PRAGMA page_size = 16384; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     await migrate(db);
     return db;
   } catch (error) {

@@ -2,7 +2,7 @@ import { searchKey } from '@/core/names';
 import type { FieldOrder, FieldSummary } from '@/core/records';
 import type { Db } from './connection';
 
-// Every read here walks an index in order and stops at its limit, so it costs the same however many fields there are.
+// A list walks an index in order and stops at its limit: nothing is sorted, and no shape is read.
 
 const SELECT_SUMMARY = `SELECT f.id, f.name, f.groupId, f.geometryType, f.areaM2, f.lengthM, f.radiusM, f.thumbnail,
   f.createdAt, (SELECT name FROM fields WHERE id = f.parentId) AS parentName`;

@@ -1,7 +1,7 @@
-import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { Shape } from '@/core/geometry/types';
 import type { Field, FieldOrder, FieldSource, FieldSummary, NewPhoto } from '@/core/records';
-import { inTransaction } from '@/db/connection';
+import { inTransaction, withDb } from '@/db/connection';
 import { getFieldSummary, getLatestField, getPartSummaries, searchFields } from '@/db/fieldLists';
 import {
   countBelongings,
@@ -41,7 +41,15 @@ export function usePartSummaries(id: string): UseQueryResult<FieldSummary[]> {
 }
 
 export function useFieldSearch(text: string, order: FieldOrder): LongList<FieldSummary> {
-  return useLongList(['fieldSearch', text, order], (db, limit) => searchFields(db, { text, order, limit }));
+  const list = useLongList(['fieldSearch', text, order], (db, limit) => searchFields(db, { text, order, limit }));
+  // Once the first rows are shown, a search that finds nothing brings the whole index into memory for the next one.
+  useQuery({
+    queryKey: ['searchWarmUp', order],
+    queryFn: () => withDb((db) => searchFields(db, { text: '\u0001', order, limit: 1 })),
+    enabled: list.showMore !== undefined,
+    gcTime: 0,
+  });
+  return list;
 }
 
 export function useBelongings(id: string): UseQueryResult<Belongings | null> {

@@ -1,20 +1,17 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/theme';
 
-const NARROWEST_BUTTON = 140;
-
-/** Buttons side by side, which stack when the text is large. */
+/** Two buttons to a row, or one where their labels need the room. */
 export function ButtonGrid({ children }: { children: ReactNode }): ReactNode {
-  const flexBasis = NARROWEST_BUTTON * useWindowDimensions().fontScale;
   return (
     <View style={styles.grid}>
-      {Children.map(children, (button) => button && <View style={[styles.cell, { flexBasis }]}>{button}</View>)}
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

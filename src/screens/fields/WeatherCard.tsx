@@ -34,7 +34,7 @@ function Day({ day: { date, sky, highC, lowC, rainMm, rainChance, windKmh } }: {
   const figures = useFigures();
   const chance = rainChance === null ? '' : ` (${rainChance}%)`;
   const details = [
-    sky && t(`sky.${sky}`),
+    sky && !(sky === 'rain' && rainMm !== null) && t(`sky.${sky}`),
     rainMm !== null && t('weather.rain', { mm: figures.fixed(rainMm, rainMm % 1 ? 1 : 0) }) + chance,
     windKmh !== null && t('weather.wind', { speed: Math.round(windKmh) }),
   ];
