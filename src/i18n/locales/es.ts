@@ -152,7 +152,7 @@ const es: Dictionary = {
   'draft.finish': 'Terminar',
   'readout.copyAll': 'Copiar todo',
   'circle.hintCentre': 'Toque el centro del círculo',
-  'circle.hintRadius': 'Arrastre el borde o escriba',
+  'circle.hintRadius': 'Arrastre un punto o escriba',
   'circle.setCentre': 'Fijar centro',
   'circle.useMyLocation': 'Usar mi ubicación',
   'circle.centreHere': 'Poner el centro aquí',

@@ -152,7 +152,7 @@ const id: Dictionary = {
   'draft.finish': 'Selesai',
   'readout.copyAll': 'Salin semua',
   'circle.hintCentre': 'Ketuk pusat lingkaran',
-  'circle.hintRadius': 'Geser tepi atau ketik ukuran',
+  'circle.hintRadius': 'Geser titik atau ketik ukuran',
   'circle.setCentre': 'Atur pusat',
   'circle.useMyLocation': 'Pakai lokasi saya',
   'circle.centreHere': 'Taruh pusat di sini',

@@ -150,7 +150,7 @@ const ml: Dictionary = {
   'draft.finish': 'തീർന്നു',
   'readout.copyAll': 'എല്ലാം കോപ്പി ചെയ്യുക',
   'circle.hintCentre': 'വൃത്തത്തിന്റെ കേന്ദ്രം തൊടുക',
-  'circle.hintRadius': 'വക്ക് വലിക്കുക / അളവ് നൽകുക',
+  'circle.hintRadius': 'പിടി വലിക്കുക / അളവ് നൽകുക',
   'circle.setCentre': 'കേന്ദ്രമിടുക',
   'circle.useMyLocation': 'എന്റെ ലൊക്കേഷൻ',
   'circle.centreHere': 'കേന്ദ്രം ഇവിടെ ഇടുക',

@@ -152,7 +152,7 @@ const pt: Dictionary = {
   'draft.finish': 'Concluir',
   'readout.copyAll': 'Copiar tudo',
   'circle.hintCentre': 'Toque no centro do círculo',
-  'circle.hintRadius': 'Arraste a borda ou digite',
+  'circle.hintRadius': 'Arraste um ponto ou digite',
   'circle.setCentre': 'Fixar centro',
   'circle.useMyLocation': 'Usar meu local',
   'circle.centreHere': 'Pôr o centro aqui',

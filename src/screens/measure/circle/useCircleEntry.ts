@@ -58,7 +58,7 @@ export function useCircleEntry(scene: CircleScene): CircleEntry {
     end() {
       if (!entry || entry.text === null) return;
       setLast({ ...entry, text: null });
-      if (entry.written === entry.start || map.store.getState().held) return;
+      if (entry.fault || map.store.getState().held) return;
       fitCircle(scene);
       announceCircle(slot);
     },
