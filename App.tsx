@@ -15,6 +15,7 @@ import { ICON_FONT } from '@/components/Icon';
 import { NoticeBar } from '@/components/NoticeBar';
 import { queryClient } from '@/hooks/queries';
 import { useLanguageFonts } from '@/hooks/useLanguageFonts';
+import { usePhotoSweep } from '@/hooks/usePhotoSweep';
 import { useStartup } from '@/hooks/useStartup';
 import { useWidgetSync } from '@/hooks/useWidgetSync';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -26,6 +27,7 @@ void SplashScreen.preventAutoHideAsync();
 
 function RunningApp(): ReactNode {
   useWidgetSync();
+  usePhotoSweep();
   return (
     <>
       <RootNavigator />

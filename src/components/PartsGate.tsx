@@ -15,19 +15,11 @@ interface Props {
   children: ReactNode;
 }
 
-function Gate({
-  field,
-  parts,
-  fresh,
-  onSplitPart,
-  children,
-}: Props & { parts: FieldSummary[]; fresh: boolean }): ReactNode {
+function Gate({ field, parts, onSplitPart, children }: Props & { parts: FieldSummary[] }): ReactNode {
   const { t } = useTranslation();
   const hasParts = parts.length > 0;
   const [open, setOpen] = useState(false);
   if (open) return children;
-  // A list read before the last write may lack the parts that it made.
-  if (!fresh) return null;
   if (!hasParts && (!field.parentId || onSplitPart)) {
     setOpen(true);
     return null;
@@ -57,5 +49,5 @@ function Gate({
 /** Before a split field or a part is changed, says what that will do to the parts. Other fields pass straight on. */
 export function PartsGate(props: Props): ReactNode {
   const query = usePartSummaries(props.field.id);
-  return <Loaded query={query}>{(parts) => <Gate {...props} parts={parts} fresh={!query.isFetching} />}</Loaded>;
+  return <Loaded query={query}>{(parts) => <Gate {...props} parts={parts} />}</Loaded>;
 }

@@ -1,12 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/theme';
+import { View } from 'react-native';
 import { Chips, type Choice } from './Chips';
-import { Icon } from './Icon';
+import { PickerBox } from './PickerBox';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 import { useInputStyles } from './TextField';
-import { Touchable } from './Touchable';
 
 /** A sheet of options that closes on a choice. */
 export function ChoiceSheet<Value extends string>({
@@ -31,28 +28,16 @@ export function ChoiceSheet<Value extends string>({
 /** A box that shows the choice and opens the options in a sheet. */
 export function SelectField<Value extends string>(choice: Choice<Value>): ReactNode {
   const [open, setOpen] = useState(false);
-  const input = useInputStyles();
-  const chosen = choice.nameOf(choice.value);
   return (
-    <View style={input.field}>
-      <Text tone="muted">{choice.label}</Text>
-      <Touchable
-        aria-label={`${choice.label}: ${chosen}`}
-        style={[input.box, styles.box]}
+    <View style={useInputStyles().field}>
+      <PickerBox
+        label={choice.label}
+        value={choice.nameOf(choice.value)}
+        icon="chevron-down"
         onPress={() => setOpen(true)}
         testID={choice.testID}
-      >
-        <Text size="control" style={styles.value}>
-          {chosen}
-        </Text>
-        <Icon name="chevron-down" size={12} tone="muted" />
-      </Touchable>
+      />
       <ChoiceSheet {...choice} visible={open} onClose={() => setOpen(false)} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  value: { flex: 1 },
-});

@@ -6,7 +6,7 @@ import { useDates } from '@/hooks/useDates';
 import { useSettings } from '@/store/settings';
 import { SchemeContext } from '@/theme';
 import { DATE_FORMATS, type DateInputProps } from './dateInputs';
-import { PickerBox } from './PickerBox';
+import { PickerBox } from '../PickerBox';
 
 /** Opens the system's picker: a dialog on Android, and wheels under the box on iOS. */
 export function DateInput({ label, mode, value, onChange, testID }: DateInputProps): ReactNode {

@@ -10,7 +10,7 @@ import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { TextField, useInputStyles } from '../TextField';
 import { FieldRow } from './FieldRow';
-import { PickerBox } from './PickerBox';
+import { PickerBox } from '../PickerBox';
 
 export function FieldSearchBox(props: { value: string; onChangeText(text: string): void }): ReactNode {
   const label = useTranslation().t('fields.search');

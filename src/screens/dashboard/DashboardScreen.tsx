@@ -12,7 +12,6 @@ import { ReminderRow } from '@/components/records/ReminderRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDashboard } from '@/hooks/useDashboard';
-import { usePhotoSweep } from '@/hooks/usePhotoSweep';
 import { useOpenReminders } from '@/hooks/useReminders';
 import { useStartOf } from '@/hooks/useStartOf';
 import { Hero } from './Hero';
@@ -25,7 +24,6 @@ export function DashboardScreen(): ReactNode {
   const navigation = useNavigation();
   const lastDay = dayjs(useStartOf('day')).add(TASK_DAYS, 'day');
   const tasks = useOpenReminders().data?.filter(({ dueAt }) => !lastDay.isBefore(dueAt, 'day'));
-  usePhotoSweep();
 
   return (
     <Screen

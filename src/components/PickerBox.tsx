@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
-import { useInputStyles } from '../TextField';
-import { Touchable } from '../Touchable';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useInputStyles } from './TextField';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
