@@ -2,6 +2,7 @@ import { LIMITS } from '../limits';
 import { restoreCircle } from './circle';
 import { checkFeatureCount } from './faults';
 import { checkOrMend } from './mend';
+import { keepWholeLinks, linksOf } from './parts';
 import { nameOf, notesOf } from './properties';
 import type { FileField, ImportReport, Part, SourceFeature } from './types';
 
@@ -39,7 +40,7 @@ export class ReportBuilder {
     this.unnamed.forEach((field, index) => {
       field.name = numbered(fallbackName, this.unnamed.length > 1 ? index + 1 : undefined);
     });
-    return this.report;
+    return { ...this.report, fields: keepWholeLinks(this.report.fields) };
   }
 
   private addPiece(
@@ -61,10 +62,11 @@ export class ReportBuilder {
     }
 
     const fullNotes = notesOf(properties);
-    const field = { name, notes: shorten(fullNotes, LIMITS.fieldNotesLength), shape: checked.value.shape };
+    const notes = shorten(fullNotes, LIMITS.fieldNotesLength);
+    const field = { name, notes, shape: checked.value.shape, ...linksOf(properties) };
     fields.push(field);
     if (!name) this.unnamed.push(field);
     if (checked.value.mended) changed.push({ place, name, reason: 'sliverRemoved' });
-    if (field.notes !== fullNotes || !name.startsWith(fullName)) changed.push({ place, name, reason: 'textShortened' });
+    if (notes !== fullNotes || !name.startsWith(fullName)) changed.push({ place, name, reason: 'textShortened' });
   }
 }

@@ -9,6 +9,9 @@ export interface FileField {
   name: string;
   notes: string;
   shape: Shape;
+  /** What its parts call it, within the file. */
+  id?: string;
+  parentId?: string | null;
 }
 
 /** Why a whole file is refused. */

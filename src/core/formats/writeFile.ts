@@ -5,6 +5,7 @@ import { writeGeoJson } from './geojson/write';
 import { pump } from './kml/pump';
 import { writeKml } from './kml/write';
 import { Pacer, type Watcher } from './pacer';
+import { keepWholeLinks } from './parts';
 import { shorten } from './report';
 import type { FileField, FileFormat } from './types';
 
@@ -62,7 +63,8 @@ export function writeFile(
   watcher: Watcher = {},
 ): Promise<Uint8Array<ArrayBuffer>> {
   const pacer = new Pacer(watcher);
-  return format === 'kmz' ? writeKmz(fields, pacer) : encode(WRITERS[format](fields), fields.length, pacer);
+  const linked = keepWholeLinks(fields);
+  return format === 'kmz' ? writeKmz(linked, pacer) : encode(WRITERS[format](linked), linked.length, pacer);
 }
 
 /** A name that is one plain file on Android, iOS and Windows, in any script. */

@@ -1,13 +1,15 @@
 import Papa from 'papaparse';
 import { CIRCLE_PROPERTIES } from '../circle';
 import { formatDegrees, shapePaths, shapeProperties } from '../exported';
+import { LINK_PROPERTIES, linkProperties } from '../parts';
 import type { FileField } from '../types';
 import { guardText } from './cells';
 
 /** Without it, Excel reads UTF-8 in the computer's own code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 const FIGURES = ['area_m2', 'perimeter_m', 'length_m', ...CIRCLE_PROPERTIES];
-const HEADER = ['name', 'lat', 'lon', 'type', 'field_no', 'ring', 'point', ...FIGURES, 'notes'];
+const TEXTS = ['notes', ...LINK_PROPERTIES];
+const HEADER = ['name', 'lat', 'lon', 'type', 'field_no', 'ring', 'point', ...FIGURES, ...TEXTS];
 
 function textCell(text: string): string {
   // Quoted also for the separators of other locales, where a split could start a cell with `=`.
@@ -15,15 +17,16 @@ function textCell(text: string): string {
 }
 
 /** A row to a vertex. Figures and notes are on a field's first row only, so that a column's sum is right. */
-function rows({ name, notes, shape }: FileField, fieldNumber: number): string[] {
+function rows({ name, notes, shape, ...links }: FileField, fieldNumber: number): string[] {
   const properties = shapeProperties(shape);
   const nameCell = textCell(name);
-  const details = [...FIGURES.map((key) => properties[key] ?? ''), textCell(notes)].join(',');
-  const blanks = ','.repeat(FIGURES.length);
+  const texts: Record<string, string> = { notes, ...linkProperties(links) };
+  const details = [...FIGURES.map((key) => properties[key] ?? ''), ...TEXTS.map((key) => textCell(texts[key] ?? ''))];
+  const blanks = ','.repeat(details.length - 1);
   return shapePaths(shape).flatMap((path, ring) =>
     path.map(({ lat, lon }, index) => {
       const corner = `${formatDegrees(lat)},${formatDegrees(lon)},${shape.type},${fieldNumber},${ring},${index + 1}`;
-      return `${nameCell},${corner},${ring + index === 0 ? details : blanks}\r\n`;
+      return `${nameCell},${corner},${ring + index === 0 ? details.join(',') : blanks}\r\n`;
     }),
   );
 }

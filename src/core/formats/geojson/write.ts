@@ -1,7 +1,8 @@
 import { closedPaths, formatDegrees, shapeProperties } from '../exported';
+import { linkProperties } from '../parts';
 import type { FileField } from '../types';
 
-function feature({ name, notes, shape }: FileField): string {
+function feature({ name, notes, shape, ...links }: FileField): string {
   const paths = closedPaths(shape).map(
     (path) => `[${path.map(({ lat, lon }) => `[${formatDegrees(lon)},${formatDegrees(lat)}]`).join(',')}]`,
   );
@@ -9,7 +10,13 @@ function feature({ name, notes, shape }: FileField): string {
     shape.type === 'line'
       ? `{"type":"LineString","coordinates":${paths[0]}}`
       : `{"type":"Polygon","coordinates":[${paths.join(',')}]}`;
-  const properties = JSON.stringify({ name, notes, type: shape.type, ...shapeProperties(shape) });
+  const properties = JSON.stringify({
+    name,
+    notes,
+    type: shape.type,
+    ...shapeProperties(shape),
+    ...linkProperties(links),
+  });
   return `{"type":"Feature","properties":${properties},"geometry":${geometry}}`;
 }
 

@@ -1,6 +1,7 @@
 import type { Shape } from '@/core/geometry/types';
 import { closedPaths, formatDegrees, shapeProperties } from '../exported';
 import { escapeMarkup } from '../markup';
+import { linkProperties } from '../parts';
 import type { FileField } from '../types';
 
 /** An amber outline and a faint fill, which leave the imagery visible. KML writes colours as aabbggrr. */
@@ -18,11 +19,11 @@ function geometry(shape: Shape): string {
   return `<Polygon><outerBoundaryIs><LinearRing>${outer}</LinearRing></outerBoundaryIs>${inner.join('')}</Polygon>`;
 }
 
-function placemark({ name, notes, shape }: FileField, photoPaths: readonly string[]): string {
+function placemark({ name, notes, shape, ...links }: FileField, photoPaths: readonly string[]): string {
   // Viewers render a description as HTML, so notes are escaped twice there and kept as typed in the data.
   const images = photoPaths.map((path) => `<img src="${path}" width="400"/>`);
   const html = [...(notes ? escapeMarkup(notes).split('\n') : []), ...images].join('<br/>');
-  const data = Object.entries({ notes, type: shape.type, ...shapeProperties(shape) })
+  const data = Object.entries({ notes, type: shape.type, ...shapeProperties(shape), ...linkProperties(links) })
     .filter(([, value]) => value !== '')
     .map(([key, value]) => `<Data name="${key}"><value>${escapeMarkup(String(value))}</value></Data>`);
   return (
