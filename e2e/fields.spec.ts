@@ -39,7 +39,7 @@ test('Save Field checks lengths, keeps the form after a failure, and saves once 
 
   await runSql(page, "CREATE TRIGGER fault BEFORE INSERT ON photos BEGIN SELECT RAISE(ABORT, 'disk is full'); END");
   await byId(page, 'save-field').click();
-  await expect(byId(page, 'notice')).toContainText(/Could not save: (?!A photo)/);
+  await expect(byId(page, 'notice')).toContainText(/Could not save: .*has free space/);
   await expect(byId(page, 'field-name')).toHaveValue('Pivot <b>');
   expect(await countPhotoFiles(page)).toBe(0);
 

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { byId, expect, openApp, sheetClosed } from './app';
+import { byId, expect, numberIn, openApp, sheetClosed } from './app';
 
 export interface Spot {
   x: number;
@@ -37,7 +37,7 @@ export async function goToCoordinates(page: Page, text: string) {
 
 /** Metres per pixel at the map's middle, as its scale bar says. The distance unit must be the metre. */
 export async function mapScale(page: Page) {
-  const metres = parseFloat(await byId(page, 'scale-length').innerText());
+  const metres = await numberIn(byId(page, 'scale-length'));
   return metres / (await byId(page, 'scale-bar').boundingBox())!.width;
 }
 

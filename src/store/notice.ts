@@ -13,8 +13,12 @@ export function showNotice(text: string, tone: Notice['tone'] = 'info'): void {
   useNotice.setState({ notice: { text, tone } });
 }
 
+/** In a browser, expo-sqlite reports every failed write with these words, in place of its cause. */
+const HIDDEN_CAUSE = 'Error finalizing statement';
+
 export function causeOf(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
+  const cause = error instanceof Error ? error.message : String(error);
+  return cause.endsWith(HIDDEN_CAUSE) ? i18n.t('app.openFailed.unreadable') : cause;
 }
 
 export function showFailure(error: unknown): void {
