@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFigures } from '@/hooks/useFigures';
+import type { Figures } from '@/i18n/figures';
 import { SPACE, TYPE } from '@/theme';
 import { AllUnitsSheet } from './AllUnitsSheet';
 import { Icon } from './Icon';
@@ -11,13 +12,21 @@ import { Touchable } from './Touchable';
 /** As many characters as fit at full size beside a unit and a button. */
 const FULL_SIZE_LENGTH = 8;
 
+interface BigFigureProps {
+  number: string;
+  /** Stands in the number's place, for one that changes by itself. */
+  live?: ReactNode;
+  unit: string;
+  testID?: string;
+}
+
 /** The largest text in the app: a number, made smaller only when it is long, and its unit. */
-export function BigFigure({ number, unit, testID }: { number: string; unit: string; testID?: string }): ReactNode {
+export function BigFigure({ number, live, unit, testID }: BigFigureProps): ReactNode {
   const fontSize = Math.max(TYPE.control, TYPE.readout * Math.min(1, FULL_SIZE_LENGTH / number.length));
   return (
     <View style={styles.figure} testID={testID}>
       <Text size="readout" maxFontSizeMultiplier={1.3} style={{ fontSize }}>
-        {number}
+        {live ?? number}
       </Text>
       <Text> </Text>
       <Text size={unit.length > 8 ? 'small' : 'title'} tone="accentText" bold style={styles.unit}>
@@ -28,10 +37,10 @@ export function BigFigure({ number, unit, testID }: { number: string; unit: stri
 }
 
 /** The area in the chosen unit. A tap lists it in all units. Without an area it shows a dash. */
-export function AreaFigure({ areaM2, testID }: { areaM2?: number; testID: string }): ReactNode {
+export function AreaFigure({ areaM2, ...figure }: { areaM2?: number; live?: ReactNode; testID: string }): ReactNode {
   const { t } = useTranslation();
   const figures = useFigures();
-  // Kept once opened, so that the sheet can slide out, and not rendered in a drag before that.
+  // Kept once opened, so that the sheet can slide out, and not rendered before that.
   const [sheet, setSheet] = useState<{ areaM2: number; visible: boolean }>();
   return (
     <>
@@ -44,7 +53,7 @@ export function AreaFigure({ areaM2, testID }: { areaM2?: number; testID: string
         <BigFigure
           number={areaM2 === undefined ? '–' : figures.areaNumber(areaM2)}
           unit={figures.areaLabel()}
-          testID={testID}
+          {...figure}
         />
         <Icon name="chevron-down" size={12} tone="muted" />
       </Touchable>
@@ -53,23 +62,31 @@ export function AreaFigure({ areaM2, testID }: { areaM2?: number; testID: string
   );
 }
 
+/** What stands before a circle's area in square metres. */
+export function workingOf(figures: Figures, radiusM: number): string {
+  const inOwnUnit = figures.distanceUnit === 'm' ? '' : `${figures.formulaResult(radiusM)} = `;
+  return `${figures.formula(radiusM)} ${inOwnUnit}`;
+}
+
 interface WorkingProps {
   areaM2: number;
   /** Of a circle, whose working comes first. */
   radiusM?: number;
+  /** In place of the two texts, for a circle that changes by itself. */
+  live?: { working: ReactNode; area: ReactNode };
   testID: string;
 }
 
 /** The area in square metres: "π × 120² = 45,238.93 sq ft = 4,202.83 m²". */
-export function SquareMetres({ areaM2, radiusM, testID }: WorkingProps): ReactNode {
+export function SquareMetres({ areaM2, radiusM, live, testID }: WorkingProps): ReactNode {
   const figures = useFigures();
-  let working = radiusM === undefined ? '' : `${figures.formula(radiusM)} `;
-  if (radiusM !== undefined && figures.distanceUnit !== 'm') working += `${figures.formulaResult(radiusM)} = `;
+  const working = radiusM === undefined ? '' : workingOf(figures, radiusM);
+  const size = working.length > 20 ? 'small' : 'body';
   return (
-    <Text size={working.length > 20 ? 'small' : 'body'} tone="muted" ltr testID="working">
-      {working}
-      <Text size={working.length > 20 ? 'small' : 'body'} bold testID={testID}>
-        {figures.area(areaM2, 'm2')}
+    <Text size={size} tone="muted" ltr testID="working">
+      {live?.working ?? working}
+      <Text size={size} bold testID={testID}>
+        {live?.area ?? figures.area(areaM2, 'm2')}
       </Text>
     </Text>
   );

@@ -31,16 +31,21 @@ export function openCircleDraft(slot: DraftSlot, circle: Circle): void {
   if (circleHistory(slot).past.length === 0) setCircleHistory(slot, startHistory(circle));
 }
 
-let latest: Circle | undefined;
-let frame: number | undefined;
+/** Digits cannot be read faster than this, and laying them out costs more than all the rest of a frame. */
+const READOUT_GAP_MS = 50;
 
-/** Shows a dragged circle in the readouts, at most once a frame however fast the touches come. */
+let latest: Circle | undefined;
+let waiting: ReturnType<typeof setTimeout> | undefined;
+
+/** Shows a dragged circle in the readouts: at once, and then about 20 times a second. */
 export function dragCircle(slot: DraftSlot, circle: Circle): void {
   latest = circle;
-  frame ??= requestAnimationFrame(() => {
-    frame = undefined;
-    useDragged.setState({ [slot]: latest });
-  });
+  if (waiting !== undefined) return;
+  useDragged.setState({ [slot]: circle });
+  waiting = setTimeout(() => {
+    waiting = undefined;
+    if (latest && latest !== circle) dragCircle(slot, latest);
+  }, READOUT_GAP_MS);
 }
 
 /** Ends a drag as one undo step. */

@@ -11,7 +11,7 @@ export function Dot({ ink }: { ink: Ink }): ReactNode {
 }
 
 /** Light text on a dark plate, which reads on any imagery. */
-export function MapLabel({ text, testID }: { text: string; testID?: string }): ReactNode {
+export function MapLabel({ text, testID }: { text: ReactNode; testID?: string }): ReactNode {
   return (
     <View style={styles.plate}>
       <Text size="small" bold centred numberOfLines={3} maxFontSizeMultiplier={1.3} style={styles.text} testID={testID}>

@@ -2,16 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
-import { AreaFigure, SquareMetres } from '@/components/Readout';
+import { AreaFigure, SquareMetres, workingOf } from '@/components/Readout';
 import { FieldError } from '@/components/TextField';
 import type { Circle } from '@/core/geometry/types';
 import { quantityOf, type EntryFault, type Quantity } from '@/core/modes/circleEntry';
+import { useFigures } from '@/hooks/useFigures';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
-import { useCircleHistory, useLiveRadiusM } from '@/store/circleDraft';
+import { useCircleHistory } from '@/store/circleDraft';
 import type { DraftSlot } from '@/store/drafts';
 import { SPACE } from '@/theme';
 import { Panel } from '../Panel';
 import { nudgeRadius, type CircleScene } from './actions';
+import { Live } from './Live';
 import { SizeInput } from './SizeInput';
 import { SizeTiles } from './SizeTiles';
 import { useCircleEntry } from './useCircleEntry';
@@ -24,16 +26,30 @@ const FAULT_TEXT = {
   tooLarge: 'shape.radiusTooLarge',
 } as const satisfies Record<EntryFault, string>;
 
-function LiveArea({ slot, action }: { slot: DraftSlot; action: ReactNode }): ReactNode {
-  const radiusM = useLiveRadiusM(slot);
-  const areaM2 = radiusM === undefined ? undefined : quantityOf(radiusM, 'area');
+function AreaReadout({ slot, action }: { slot: DraftSlot; action: ReactNode }): ReactNode {
+  const figures = useFigures();
+  const circle = useCircleHistory(slot).present;
+  const radiusM = circle?.radiusM ?? 0;
+  const areaM2 = quantityOf(radiusM, 'area');
   return (
     <View>
       <View style={styles.headline}>
-        <AreaFigure areaM2={areaM2} testID="readout-area" />
+        <AreaFigure
+          areaM2={circle ? areaM2 : undefined}
+          live={circle && <Live slot={slot} write={(now) => figures.areaNumber(quantityOf(now, 'area'))} />}
+          testID="readout-area"
+        />
         {action}
       </View>
-      <SquareMetres areaM2={areaM2 ?? 0} radiusM={radiusM ?? 0} testID="readout-area-m2" />
+      <SquareMetres
+        areaM2={areaM2}
+        radiusM={radiusM}
+        live={{
+          working: <Live slot={slot} write={(now) => workingOf(figures, now)} />,
+          area: <Live slot={slot} write={(now) => figures.area(quantityOf(now, 'area'), 'm2')} />,
+        }}
+        testID="readout-area-m2"
+      />
     </View>
   );
 }
@@ -43,7 +59,7 @@ interface Props extends CircleScene {
   onFinish(circle: Circle): void;
 }
 
-/** Circle mode's readout and inputs. During a drag only the parts that show a figure are rendered again. */
+/** Circle mode's readout and inputs. */
 export function CirclePanel({ map, slot, finishLabel, onFinish }: Props): ReactNode {
   const { t } = useTranslation();
   const circle = useCircleHistory(slot).present;
@@ -74,7 +90,7 @@ export function CirclePanel({ map, slot, finishLabel, onFinish }: Props): ReactN
 
   return (
     <Panel map={map}>
-      <LiveArea
+      <AreaReadout
         slot={slot}
         action={
           <Button label={finishLabel} disabled={!circle} onPress={finish} style={styles.finish} testID="finish" />

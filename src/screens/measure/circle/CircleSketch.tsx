@@ -12,9 +12,9 @@ import { radiusLabelPixel, rimPath } from '@/core/geometry/circleOnScreen';
 import type { Circle } from '@/core/geometry/types';
 import type { Pixel, Viewport } from '@/core/geometry/viewport';
 import { useFigures } from '@/hooks/useFigures';
-import { useLiveRadiusM } from '@/store/circleDraft';
 import type { DraftSlot } from '@/store/drafts';
 import { MAP_INK } from '@/theme';
+import { Live } from './Live';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -37,10 +37,6 @@ interface StrokeProps {
 function Stroke({ path, color, width, fill = 'none', testID }: StrokeProps): ReactNode {
   const animatedProps = useAnimatedProps(() => ({ d: path.get() }));
   return <AnimatedPath animatedProps={animatedProps} stroke={color} strokeWidth={width} fill={fill} testID={testID} />;
-}
-
-function LiveLength({ slot }: { slot: DraftSlot }): ReactNode {
-  return <MapLabel text={useFigures().exactDistance(useLiveRadiusM(slot) ?? 0)} testID="radius-label" />;
 }
 
 interface Props {
@@ -71,7 +67,7 @@ export function CircleSketch({ slot, view, sketch }: Props): ReactNode {
         <Stroke path={rim} color={MAP_INK.line} width={3} testID="circle-rim" />
       </Svg>
       <Animated.View style={[styles.label, labelPlace]}>
-        <LiveLength slot={slot} />
+        <MapLabel text={<Live slot={slot} write={useFigures().exactDistance} />} testID="radius-label" />
       </Animated.View>
     </View>
   );

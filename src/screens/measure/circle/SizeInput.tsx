@@ -1,6 +1,6 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ChoiceSheet } from '@/components/SelectField';
 import { Text } from '@/components/Text';
@@ -15,6 +15,7 @@ import type { ExactFigure, Figures } from '@/i18n/figures';
 import { useLiveRadiusM } from '@/store/circleDraft';
 import type { DraftSlot } from '@/store/drafts';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE, TYPE } from '@/theme';
+import { Live } from './Live';
 import type { CircleEntry } from './useCircleEntry';
 
 function shownValue(figures: Figures, radiusM: number | undefined, quantity: Quantity): ExactFigure {
@@ -24,7 +25,20 @@ function shownValue(figures: Figures, radiusM: number | undefined, quantity: Qua
   return figures.exact(size / areaUnitM2(figures.areaUnit, figures.sizes), AREA_DECIMALS[figures.areaUnit]);
 }
 
-const UnitButton = memo(function UnitButton({ area }: { area: boolean }): ReactNode {
+interface LiveInputProps extends TextInputProps {
+  slot: DraftSlot;
+  quantity: Quantity;
+  typed: string | null;
+  ref: Ref<TextInput>;
+}
+
+/** On its own, so that a drag renders the input and not the box around it. */
+function LiveInput({ slot, quantity, typed, ...input }: LiveInputProps): ReactNode {
+  const shown = shownValue(useFigures(), useLiveRadiusM(slot), quantity);
+  return <TextInput {...input} value={typed ?? shown.text} />;
+}
+
+function UnitButton({ area }: { area: boolean }): ReactNode {
   const styles = useStyles();
   const figures = useFigures();
   const choices = useSettingChoices();
@@ -47,7 +61,7 @@ const UnitButton = memo(function UnitButton({ area }: { area: boolean }): ReactN
       {area ? <ChoiceSheet {...choices.areaUnit} {...sheet} /> : <ChoiceSheet {...choices.distanceUnit} {...sheet} />}
     </>
   );
-});
+}
 
 interface Props {
   slot: DraftSlot;
@@ -64,7 +78,7 @@ export function SizeInput({ slot, quantity, entry, onEntered }: Props): ReactNod
   const box = useInputStyles();
   const input = useRef<TextInput>(null);
   const typed = entry.textOf(quantity);
-  const shown = shownValue(useFigures(), useLiveRadiusM(slot), quantity);
+  const figures = useFigures();
   const label = t(`figure.${quantity}`);
 
   // Android's Back key hides the keyboard and leaves the focus.
@@ -84,13 +98,18 @@ export function SizeInput({ slot, quantity, entry, onEntered }: Props): ReactNod
     <View style={[box.box, styles.box, typed !== null && entry.fault !== null && box.invalid]}>
       <View style={styles.label} aria-hidden>
         <Text size="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {typed === null && shown.rounded ? `${label} ≈` : label}
+          <Live
+            slot={slot}
+            write={(now) => (typed === null && shownValue(figures, now, quantity).rounded ? `${label} ≈` : label)}
+          />
         </Text>
       </View>
-      <TextInput
+      <LiveInput
+        slot={slot}
+        quantity={quantity}
         ref={input}
         aria-label={label}
-        value={typed ?? shown.text}
+        typed={typed}
         onChangeText={(text) => entry.type(quantity, text)}
         onSubmitEditing={submit}
         onBlur={entry.end}

@@ -5,17 +5,18 @@ import { Touchable } from '@/components/Touchable';
 import { View } from 'react-native';
 import { quantityOf, type Quantity } from '@/core/modes/circleEntry';
 import { useFigures } from '@/hooks/useFigures';
-import { useLiveRadiusM } from '@/store/circleDraft';
+import { useCircleHistory } from '@/store/circleDraft';
 import type { DraftSlot } from '@/store/drafts';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { Live } from './Live';
 
-function LiveLength({ slot, quantity }: { slot: DraftSlot; quantity: Quantity }): ReactNode {
+function Length({ slot, quantity }: { slot: DraftSlot; quantity: Quantity }): ReactNode {
   const figures = useFigures();
-  const radiusM = useLiveRadiusM(slot);
+  const placed = useCircleHistory(slot).present !== null;
   const write = quantity === 'diameter' ? figures.exactDistance : figures.distance;
   return (
     <Text size="small" bold testID={quantity === 'diameter' ? 'readout-diameter' : 'readout-perimeter'}>
-      {radiusM === undefined ? '–' : write(quantityOf(radiusM, quantity))}
+      {placed ? <Live slot={slot} write={(radiusM) => write(quantityOf(radiusM, quantity))} /> : '–'}
     </Text>
   );
 }
@@ -42,7 +43,7 @@ export function SizeTiles({ slot, onChoose }: { slot: DraftSlot; onChoose(quanti
               {t('circle.typeIt')}
             </Text>
           ) : (
-            <LiveLength slot={slot} quantity={quantity} />
+            <Length slot={slot} quantity={quantity} />
           )}
         </Touchable>
       ))}
