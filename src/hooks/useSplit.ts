@@ -3,10 +3,14 @@ import type { Shape } from '@/core/geometry/types';
 import type { Field } from '@/core/records';
 import { inTransaction } from '@/db/connection';
 import { replaceParts, replaceShape, type NewPart } from '@/db/parts';
-import { useDbMutation } from './queries';
+import { refreshDbQueries, useDbMutation } from './queries';
 
 export function useSplitField(field: Field): UseMutationResult<void, Error, NewPart[]> {
-  return useDbMutation((parts) => inTransaction((db) => replaceParts(db, field, parts)));
+  return useDbMutation(async (parts) => {
+    await inTransaction((db) => replaceParts(db, field, parts));
+    // Until the parts have been read, an editor would open without its warning that it removes them.
+    await refreshDbQueries();
+  });
 }
 
 /** Saves a field's new shape. Any parts are removed, and their records move to the field. */
