@@ -21,3 +21,8 @@ export function searchKey(name: string): string {
 export function sortKey(name: string): string {
   return searchKey(name).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
 }
+
+/** Cuts text to a number of characters, counted as the forms count them. */
+export function shorten(text: string, length: number): string {
+  return text.length <= length ? text : [...text.slice(0, 2 * length)].slice(0, length).join('');
+}

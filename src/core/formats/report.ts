@@ -1,15 +1,11 @@
 import { LIMITS } from '../limits';
+import { shorten } from '../names';
 import { restoreCircle } from './circle';
 import { checkFeatureCount } from './faults';
 import { checkOrMend } from './mend';
 import { keepWholeLinks, linksOf } from './parts';
 import { nameOf, notesOf } from './properties';
 import type { FileField, ImportReport, Part, SourceFeature } from './types';
-
-/** Cuts text to a length without halving a surrogate pair. */
-export function shorten(text: string, length: number): string {
-  return text.length <= length ? text : text.slice(0, length).replace(/[\ud800-\udbff]$/, '');
-}
 
 function numbered(name: string, number?: number): string {
   const suffix = number ? ` ${number}` : '';

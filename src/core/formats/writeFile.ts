@@ -1,4 +1,5 @@
 import JSZip from 'jszip';
+import { shorten } from '../names';
 import { writeCsv } from './csv/write';
 import { checkByteCount } from './faults';
 import { writeGeoJson } from './geojson/write';
@@ -6,7 +7,6 @@ import { pump } from './kml/pump';
 import { writeKml } from './kml/write';
 import { Pacer, type Watcher } from './pacer';
 import { keepWholeLinks } from './parts';
-import { shorten } from './report';
 import type { FileField, FileFormat } from './types';
 
 const WRITERS = { kml: writeKml, geojson: writeGeoJson, csv: writeCsv };

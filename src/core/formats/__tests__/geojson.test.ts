@@ -111,7 +111,7 @@ test('a crossing under 0.1% of the area is mended and reported, and a larger one
 });
 
 test('overlong text is shortened between characters, and reported', async () => {
-  const report = await read(collection([feature({ name: `a${'🌾'.repeat(40)}`, notes: 'n'.repeat(3000) })]));
-  expect(report.fields).toMatchObject([{ name: `a${'🌾'.repeat(29)}`, notes: 'n'.repeat(2000) }]);
+  const report = await read(collection([feature({ name: `a${'🌾'.repeat(70)}`, notes: 'n'.repeat(3000) })]));
+  expect(report.fields).toMatchObject([{ name: `a${'🌾'.repeat(59)}`, notes: 'n'.repeat(2000) }]);
   expect(report.changed).toMatchObject([{ reason: 'textShortened' }]);
 });
