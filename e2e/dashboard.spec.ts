@@ -37,3 +37,12 @@ test('the Dashboard shows five fields, six photos and the area of each local mon
   await page.reload();
   await expect(all(page, 'trend-month')).toHaveText(['3.14Oct', '0Nov', '0Dec', '0Jan', '0Feb', '12.6Mar']);
 });
+
+test('a total too long for its column is given in thousands', async ({ page }) => {
+  await openApp(page, { areaUnit: 'ft2' });
+  await saveCircle(page, 'Pivot', 400);
+  await backToTab(page, 'dashboard');
+  // π × 400² m² is 5,410,532 sq ft.
+  await expect(byId(page, 'trend')).toContainText('× 1,000 sq ft');
+  await expect(byId(page, 'trend-month')).toHaveText(/^5,411\D/);
+});

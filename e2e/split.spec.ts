@@ -70,6 +70,17 @@ test('a line that does not cross twice says why, and a part is split again', asy
   await expect(partRows(page).filter({ hasText: 'Paddy/1/' })).toHaveCount(2);
 });
 
+test('the map keeps its size when the areas of the parts appear', async ({ page }) => {
+  await openMeasure(page, 'tap', { areaUnit: 'bigha', bighaState: 'westBengal' });
+  await tapMetres(page, SQUARE);
+  await saveAs(page, 'Paddy');
+  await openSplit(page);
+  const before = await byId(page, 'map').boundingBox();
+  await cutDownTheMiddle(page);
+  await expectNear(page, 'part-area-1', 5000 / 1337.8, 0.02);
+  expect(await byId(page, 'map').boundingBox()).toEqual(before);
+});
+
 test("a circle's parts sum to πr², and editing it first says that they will go", async ({ page }) => {
   await openMeasure(page, 'circle');
   await tapMap(page);

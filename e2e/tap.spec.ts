@@ -62,7 +62,7 @@ test('a crossing is marked and blocks saving until it is dragged out or its loop
   await expect(byId(page, 'finish')).toBeDisabled();
   const spot = offset(await middleOf(byId(page, 'map')), 0, -40 / (await mapScale(page)));
   expect(gap(await middleOf(byId(page, 'dot-crossing0')), spot)).toBeLessThan(2);
-  await expect(byId(page, 'loops-preview')).toHaveText(/kept: 4,[78]\d\d.*\s+Area dropped: 1,[12]\d\d/);
+  await expect(byId(page, 'loops-preview')).toHaveText(/kept: 4,[78]\d\d.*Area dropped: 1,[12]\d\d/);
 
   await byId(page, 'remove-loops').click();
   await expectNear(page, 'readout-area-m2', 4800, 0.02);

@@ -94,13 +94,18 @@ test('a walk goes on in another tab, pauses in the background, and survives the 
   await replay(page, path('100,100'));
 
   await killAndReopen(page);
+  await byId(page, 'mode-circle').click();
+  await byId(page, 'tab-dashboard').click();
+  await byId(page, 'paused-walk').click();
   await expect(byId(page, 'walk-away')).toBeVisible();
+  await expect(byId(page, 'map')).toContainText('Point 3');
   await expectPoints(page, 3);
   await byId(page, 'walk-resume').click();
   await replay(page, path('0,100'));
   await saveAs(page, 'Walked');
   await expectNear(page, 'field-area-m2', 10_000, 1e-4);
   await expect.poll(() => page.evaluate(() => window.openWatches())).toBe(0);
+  await expect(page.getByTestId('paused-walk')).toHaveCount(0);
 });
 
 test('a noisy walk saves once its loops are removed', async ({ page }) => {
@@ -115,9 +120,28 @@ test('a noisy walk saves once its loops are removed', async ({ page }) => {
   await expectNear(page, 'field-area-m2', keptM2, 1e-9);
 });
 
+for (const height of [640, 540]) {
+  test(`no message lies under the map's buttons on a screen ${height} high`, async ({ page }) => {
+    await page.setViewportSize({ width: 360, height });
+    await startWalking(page);
+    await replay(page, noisyWalk(1));
+    await byId(page, 'walk-pause').click();
+    const boxOf = async (id: string) => (await byId(page, id).boundingBox())!;
+    for (const message of height === 640 ? ['map-warning', 'loops-preview'] : ['map-warning']) {
+      const a = await boxOf(message);
+      for (const button of ['undo', 'redo', 'clear', 'zoom-in', 'zoom-out', 'my-location', 'map-options']) {
+        const b = await boxOf(button);
+        const meet = a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+        expect(meet, `${message} and ${button}`).toBe(false);
+      }
+    }
+  });
+}
+
 test('Distance measures a walked line', async ({ page }) => {
   await startWalking(page, 'distance');
   await replay(page, path('0,0 30,40 30,90'));
   await expect(byId(page, 'readout-perimeter')).toHaveText(/^100(\.0+)?\s+m$/);
+  await expect(byId(page, 'readout-other-length')).toHaveText('328.08 ft');
   await saveAs(page, 'Canal');
 });

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { PathEvent } from '@/core/modes/path';
+import type { PathEvent, PathState } from '@/core/modes/path';
 import { keepScreenAwake } from '@/services/device/keepAwake';
 import type { Fix } from '@/services/location/fix';
 import { watchFixes } from '@/services/location/positions';
@@ -8,7 +8,7 @@ import { NEW_PATHS, sendToPath, usePaths } from './paths';
 
 // Recording lives here and not in a screen, so that a walk goes on while its user takes a photo in another tab.
 
-const WALK_SLOTS = ['walk', 'distance'] as const;
+export const WALK_SLOTS = ['walk', 'distance'] as const;
 export type WalkSlot = (typeof WALK_SLOTS)[number];
 
 /** Fixes come every second, so this long without one means that the signal is lost. */
@@ -20,6 +20,11 @@ export const useSignal = create<{ signal: Signal }>(() => ({ signal: 'finding' }
 
 export function isRecording(slot: WalkSlot): boolean {
   return usePaths.getState()[slot]?.recorder.status === 'recording';
+}
+
+/** Whether a walk was paused by the app being left or killed, and has not been taken up since. */
+export function wasLeft(path: PathState | undefined): boolean {
+  return path?.recorder.status === 'paused' && path.recorder.by === 'background';
 }
 
 function sendToWalks(event: PathEvent): void {

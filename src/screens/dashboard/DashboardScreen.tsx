@@ -15,6 +15,7 @@ import { useDashboard } from '@/hooks/useDashboard';
 import { useOpenReminders } from '@/hooks/useReminders';
 import { useStartOf } from '@/hooks/useStartOf';
 import { Hero } from './Hero';
+import { PausedWalks } from './PausedWalks';
 import { TrendChart } from './TrendChart';
 
 const TASK_DAYS = 7;
@@ -38,6 +39,7 @@ export function DashboardScreen(): ReactNode {
         />
       }
     >
+      <PausedWalks />
       <Hero />
       <Loaded query={useDashboard()}>
         {({ fields, photos, trend }) => (

@@ -11,6 +11,13 @@ import { SPACE, useColors } from '@/theme';
 
 const BAR = { width: 26, tallest: 96, shortest: 3 };
 
+/** A longer total would break across lines in its column, so it is given in thousands, or thousands of those. */
+const MOST_WRITTEN = 99_999;
+
+function scaleFor(total: number): number {
+  return total > MOST_WRITTEN ? 1000 * scaleFor(total / 1000) : 1;
+}
+
 /** A bar for each month, with its total above it in the user's unit. */
 export function TrendChart({ months }: { months: readonly MonthTotal[] }): ReactNode {
   const dates = useDates();
@@ -18,10 +25,11 @@ export function TrendChart({ months }: { months: readonly MonthTotal[] }): React
   const colors = useColors();
   const unitM2 = areaUnitM2(figures.areaUnit, figures.sizes);
   const largest = Math.max(...months.map(({ areaM2 }) => areaM2)) || 1;
+  const scale = scaleFor(largest / unitM2);
   return (
     <Card testID="trend">
       <Text size="caption" tone="muted">
-        {figures.areaLabel()}
+        {scale > 1 ? `× ${figures.fixed(scale, 0)} ${figures.areaLabel()}` : figures.areaLabel()}
       </Text>
       <View style={styles.bars}>
         {months.map(({ start, areaM2 }) => {
@@ -35,8 +43,8 @@ export function TrendChart({ months }: { months: readonly MonthTotal[] }): React
               style={styles.month}
               testID="trend-month"
             >
-              <Text size="caption" bold centred style={styles.value}>
-                {figures.number(areaM2 / unitM2, 0)}
+              <Text size="caption" bold centred maxFontSizeMultiplier={1.1} style={styles.value}>
+                {figures.number(areaM2 / unitM2 / scale, 0)}
               </Text>
               <Svg width={BAR.width} height={height}>
                 <Rect
@@ -46,7 +54,7 @@ export function TrendChart({ months }: { months: readonly MonthTotal[] }): React
                   fill={areaM2 > 0 ? colors.accent : colors.border}
                 />
               </Svg>
-              <Text size="caption" tone="muted" numberOfLines={1}>
+              <Text size="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {dates.month(start)}
               </Text>
             </View>

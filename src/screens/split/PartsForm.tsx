@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { measureShape } from '@/core/geometry/shape';
 import type { Polygon } from '@/core/geometry/types';
 import { LIMITS } from '@/core/limits';
+import { shorten } from '@/core/names';
 import type { Field } from '@/core/records';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFigures } from '@/hooks/useFigures';
@@ -25,7 +26,7 @@ const PARTS = ['first', 'second'] as const;
 /** "North plot/2", as land records number a subdivision. A long name is shortened to make room. */
 function partName(fieldName: string, part: number): string {
   const suffix = `/${part}`;
-  return [...fieldName].slice(0, LIMITS.fieldNameLength - suffix.length).join('') + suffix;
+  return shorten(fieldName, LIMITS.fieldNameLength - suffix.length) + suffix;
 }
 
 interface Props {
@@ -62,7 +63,7 @@ export function PartsForm({ field, parts }: Props): ReactNode {
     <>
       <View style={styles.parts}>
         {PARTS.map((part, i) => {
-          const areaM2 = parts && measureShape(parts[i]).areaM2;
+          const areaM2 = parts ? measureShape(parts[i]).areaM2 : 0;
           return (
             <View key={part} style={styles.part}>
               <FormField
@@ -71,11 +72,17 @@ export function PartsForm({ field, parts }: Props): ReactNode {
                 label={t('split.part', { n: i + 1 })}
                 testID={`part-name-${i + 1}`}
               />
-              <Text size="title" testID={`part-area-${i + 1}`}>
-                {areaM2 === null ? '–' : figures.area(areaM2)}
-              </Text>
+              {/* A line to each, so that the map keeps its size when the figures come. */}
+              <View accessible testID={`part-area-${i + 1}`}>
+                <Text size="title" tone={parts ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
+                  {figures.areaNumber(areaM2)}
+                </Text>
+                <Text size="small" tone={parts ? 'accentText' : 'muted'} bold>
+                  {figures.areaLabel()}
+                </Text>
+              </View>
               <Text size="small" tone="muted" testID={`part-area-m2-${i + 1}`}>
-                {areaM2 === null ? '–' : figures.area(areaM2, 'm2')}
+                {figures.area(areaM2, 'm2')}
               </Text>
             </View>
           );

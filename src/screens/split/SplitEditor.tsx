@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMap, useMapLayer } from '@/components/map/controller';
+import { MapLabel } from '@/components/map/Dot';
 import type { Drawing } from '@/components/map/drawings';
 import { MapFrame } from '@/components/map/MapFrame';
-import { MapHint } from '@/components/map/MapHint';
 import { insidePoint } from '@/core/geometry/inside';
 import { shapeOutline } from '@/core/geometry/shape';
 import { splitShape } from '@/core/geometry/split';
@@ -12,7 +12,7 @@ import type { Circle, Polygon } from '@/core/geometry/types';
 import { reducePath, shownSketch, startPath } from '@/core/modes/path';
 import type { Field } from '@/core/records';
 import { Panel } from '../measure/Panel';
-import { MapWarning } from '../measure/path/MapWarning';
+import { MapMessage, MapWarning } from '../measure/path/MapMessage';
 import { lineDrawings } from '../measure/path/pathDrawings';
 import { PathTools } from '../measure/path/PathTools';
 import { PartsForm } from './PartsForm';
@@ -48,11 +48,13 @@ export function SplitEditor({ field, shape }: Props): ReactNode {
     <>
       <MapFrame map={map}>
         <PathTools map={map} state={cut} send={send} />
-        {fault === 'cutTooShort' ? (
-          <MapHint text={t('split.hint')} />
-        ) : (
-          fault && <MapWarning text={t(`split.${fault}`)} />
-        )}
+        <MapMessage map={map}>
+          {fault === 'cutTooShort' ? (
+            <MapLabel text={t('split.hint')} testID="map-hint" />
+          ) : (
+            fault && <MapWarning text={t(`split.${fault}`)} />
+          )}
+        </MapMessage>
       </MapFrame>
       <Panel map={map}>
         <PartsForm field={field} parts={split.ok ? split.value : null} />

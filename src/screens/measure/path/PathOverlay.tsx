@@ -5,37 +5,40 @@ import { useMapLayer, useMapState } from '@/components/map/controller';
 import { MapLabel } from '@/components/map/Dot';
 import type { Drawing } from '@/components/map/drawings';
 import { MapButton } from '@/components/map/MapButton';
-import { MapHint } from '@/components/map/MapHint';
-import { trackPoints } from '@/core/geometry/track';
+import { lastPoint, trackPoints } from '@/core/geometry/track';
 import { isInView, toPixel } from '@/core/geometry/viewport';
 import { previewLoops, readPath, shownSketch, type LoopAreas } from '@/core/modes/path';
 import { useFigures } from '@/hooks/useFigures';
 import { usePaths } from '@/store/paths';
-import { SPACE } from '@/theme';
-import { MapWarning } from './MapWarning';
+import { wasLeft } from '@/store/walking';
+import { SPACE, TOUCH_SIZE } from '@/theme';
+import { MapMessage, MapWarning } from './MapMessage';
 import { keptDrawing, lineDrawings, ringDrawings } from './pathDrawings';
 import { PathTools } from './PathTools';
 import { usePathDraft, type PathScene } from './scene';
 
-function useLoopsText(): (areas: LoopAreas) => string {
+function LoopLabels({ areas, testID }: { areas: LoopAreas; testID: string }): ReactNode {
   const { t } = useTranslation();
   const figures = useFigures();
-  return ({ keptM2, droppedM2 }) =>
-    `${t('path.kept', { area: figures.area(keptM2) })}\n${t('path.dropped', { area: figures.area(droppedM2) })}`;
+  return (
+    <View style={styles.labels} testID={testID}>
+      <MapLabel text={t('path.kept', { area: figures.area(areas.keptM2) })} />
+      <MapLabel text={t('path.dropped', { area: figures.area(areas.droppedM2) })} />
+    </View>
+  );
 }
 
 function LoopsOffer({ areas, onPress }: { areas: LoopAreas | null; onPress(): void }): ReactNode {
   const { t } = useTranslation();
-  const loopsText = useLoopsText();
   return (
-    <>
+    <View style={styles.offer}>
       {areas && (
-        <View style={styles.areas}>
-          <MapLabel text={loopsText(areas)} testID="loops-preview" />
+        <View style={styles.preview}>
+          <LoopLabels areas={areas} testID="loops-preview" />
         </View>
       )}
       <MapButton worded icon="magic" label={t('path.removeLoops')} onPress={onPress} testID="remove-loops" />
-    </>
+    </View>
   );
 }
 
@@ -47,6 +50,9 @@ function reveal({ map, slot, start }: PathScene): void {
   if (isSaved || !points.every((at) => isInView(view, toPixel(view, at)))) map.fit(points);
 }
 
+/** On a shorter map, the areas that Remove loops would keep and drop would cover the warning. They show after it. */
+const PREVIEW_HEIGHT = 220;
+
 const HINTS = { tap: 'path.tapHint', walk: 'walk.hint', distance: 'path.lineHint' } as const;
 
 /** All that Tap, Walk, Distance and the editing of a saved boundary or line put on the map. */
@@ -54,10 +60,10 @@ export function PathOverlay(scene: PathScene): ReactNode {
   const { t } = useTranslation();
   const { map, slot, start } = scene;
   const [state, send] = usePathDraft(scene);
-  const loopsText = useLoopsText();
   const { type, holes, holesM2, notice } = state;
   const { track } = shownSketch(state);
   const { crossings } = useMemo(() => readPath(state), [state]);
+  const roomy = useMapState(map, ({ view }) => view.height >= PREVIEW_HEIGHT);
   const sized = useMapState(map, ({ view }) => view.width > 0);
   useEffect(() => {
     if (sized) reveal({ map, slot, start });
@@ -88,6 +94,18 @@ export function PathOverlay(scene: PathScene): ReactNode {
   );
   useMapLayer(map, 'path', drawings);
 
+  // The banner asks the walker to resume from the last point, so the map shows which it is.
+  const resumeAt = wasLeft(state) ? lastPoint(track) : undefined;
+  const label = t('path.point', { n: track.count });
+  useMapLayer(
+    map,
+    'resume',
+    useMemo(
+      (): Drawing[] => (resumeAt ? [{ id: 'resume', ink: 'field', at: resumeAt, label }] : []),
+      [resumeAt, label],
+    ),
+  );
+
   function removeLoops(): void {
     send({ type: 'removeLoops' });
     reveal(scene);
@@ -96,10 +114,10 @@ export function PathOverlay(scene: PathScene): ReactNode {
   function message(): ReactNode {
     if (notice && 'fault' in notice) return <MapWarning text={t(`shape.${notice.fault}`)} />;
     if (crossings.length) return <MapWarning text={t('path.crossing')} />;
-    if (notice) return <MapHint text={loopsText(notice)} />;
-    if (state.isSaved) return !state.history.past.length && <MapHint text={t('path.editHint')} />;
+    if (notice) return <LoopLabels areas={notice} testID="map-hint" />;
+    if (state.isSaved) return !state.history.past.length && <MapLabel text={t('path.editHint')} testID="map-hint" />;
     const isNew = track.count < 2 && state.recorder.status === 'idle';
-    return isNew && <MapHint text={t(HINTS[slot as keyof typeof HINTS])} />;
+    return isNew && <MapLabel text={t(HINTS[slot as keyof typeof HINTS])} testID="map-hint" />;
   }
 
   return (
@@ -109,13 +127,16 @@ export function PathOverlay(scene: PathScene): ReactNode {
         state={state}
         send={send}
         tappable={slot !== 'walk'}
-        offer={crossings.length > 0 && <LoopsOffer areas={loops} onPress={removeLoops} />}
+        offer={crossings.length > 0 && <LoopsOffer areas={roomy ? loops : null} onPress={removeLoops} />}
       />
-      {message()}
+      <MapMessage map={map}>{message()}</MapMessage>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  areas: { alignItems: 'flex-end', paddingHorizontal: SPACE.xs, pointerEvents: 'none' },
+  labels: { gap: 1 },
+  offer: { alignItems: 'flex-end', pointerEvents: 'box-none' },
+  // Clear of the column of buttons above the offer. The map is never mirrored.
+  preview: { paddingLeft: SPACE.xs, paddingRight: TOUCH_SIZE, maxWidth: '100%', pointerEvents: 'none' },
 });

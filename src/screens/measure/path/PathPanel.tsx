@@ -60,7 +60,7 @@ export function PathPanel({ finishLabel, onFinish, children, ...scene }: Props):
         <Button label={finishLabel} disabled={!canFinish} onPress={finish} style={styles.finish} testID="finish" />
       </View>
       <View style={styles.figures}>
-        {isArea && (
+        {isArea ? (
           <>
             <Figure label={t('figure.area')}>
               <SquareMetres areaM2={areaM2} testID="readout-area-m2" />
@@ -71,6 +71,12 @@ export function PathPanel({ finishLabel, onFinish, children, ...scene }: Props):
               </Text>
             </Figure>
           </>
+        ) : (
+          <Figure label={t('figure.length')}>
+            <Text bold testID="readout-other-length">
+              {figures.distance(lengthM, figures.distanceUnit === 'm' ? 'ft' : 'm')}
+            </Text>
+          </Figure>
         )}
         <Figure label={t('path.points')}>
           <Text bold testID="readout-points">

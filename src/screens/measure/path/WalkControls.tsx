@@ -13,7 +13,7 @@ import { requestLocationAccess } from '@/hooks/useLocation';
 import { i18n } from '@/i18n';
 import { showFailure, showNotice } from '@/store/notice';
 import { NEW_PATHS } from '@/store/paths';
-import { isRecording, type Signal, type WalkSlot } from '@/store/walking';
+import { isRecording, wasLeft, type Signal, type WalkSlot } from '@/store/walking';
 import { SPACE } from '@/theme';
 import { usePathDraft } from './scene';
 import { useWalkerOnMap, useWalkSignal } from './useWalkSignal';
@@ -62,7 +62,6 @@ export function WalkControls({ map, slot }: { map: MapController; slot: WalkSlot
   }
 
   const { action, icon } = MAIN_BUTTON[recorder.status];
-  const wasAway = recorder.status === 'paused' && recorder.by === 'background';
   return (
     <>
       {problem && <LocationPrompt problem={problem} />}
@@ -73,7 +72,7 @@ export function WalkControls({ map, slot }: { map: MapController; slot: WalkSlot
           label={t(`walk.${action}`)}
           disabled={!!problem}
           onPress={() => (recording ? send({ type: 'pause', by: 'user' }) : void start().catch(showFailure))}
-          style={styles.button}
+          style={styles.main}
           testID={`walk-${action}`}
         />
         <Button
@@ -81,11 +80,11 @@ export function WalkControls({ map, slot }: { map: MapController; slot: WalkSlot
           label={t('walk.undo')}
           disabled={!canUndoPath(state)}
           onPress={() => send({ type: 'undo' })}
-          style={styles.button}
+          style={styles.undo}
           testID="walk-undo"
         />
       </View>
-      {wasAway ? (
+      {wasLeft(state) ? (
         <Banner icon="pause" text={t('walk.pausedAway')} testID="walk-away" />
       ) : (
         wanted && access === 'granted' && <AccuracyBanner signal={signal} />
@@ -96,5 +95,6 @@ export function WalkControls({ map, slot }: { map: MapController; slot: WalkSlot
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: SPACE.s },
-  button: { flex: 1 },
+  main: { flexGrow: 1, minWidth: '38%' },
+  undo: { flexGrow: 1, flexShrink: 1 },
 });
