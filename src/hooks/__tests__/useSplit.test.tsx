@@ -31,6 +31,7 @@ test('once a split is saved its parts are known, so that the next edit warns of 
       { name: 'East', shape: polygon(path('50,0 100,0 100,100 50,100')) },
     ]);
     expect(queryClient.getQueryData(['db', 'partSummaries', field.id])).toHaveLength(2);
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(result.current.parts).toHaveLength(2);
 });

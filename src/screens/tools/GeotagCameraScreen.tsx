@@ -21,7 +21,7 @@ import { useStartOf } from '@/hooks/useStartOf';
 import type { ScreenProps } from '@/navigation/routes';
 import { pickFromGallery } from '@/services/photos/pictures';
 import { dropCachedPicture } from '@/services/photos/storage';
-import { showFailure, showNotice } from '@/store/notice';
+import { causeOf, showFailure, showNotice } from '@/store/notice';
 import { TYPE } from '@/theme';
 
 const RECENT_PHOTOS = 3;
@@ -74,7 +74,7 @@ export function GeotagCameraScreen({ route }: ScreenProps<'GeotagCamera'>): Reac
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {problem && problem !== 'noSignal' && <LocationPrompt problem={problem} />}
         {addPhotos.isError && (
-          <Banner tone="error" text={t('common.saveFailed', { cause: addPhotos.error.message })}>
+          <Banner tone="error" text={t('common.saveFailed', { cause: causeOf(addPhotos.error) })}>
             <Button label={t('common.retry')} onPress={() => save(addPhotos.variables.photos)} testID="geotag-retry" />
           </Banner>
         )}
