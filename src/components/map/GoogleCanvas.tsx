@@ -1,18 +1,17 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import MapView, { Circle, Marker, Polygon, Polyline, PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 import type { LatLon } from '@/core/geometry/types';
 import type { Camera } from '@/core/geometry/viewport';
 import type { MapType } from '@/store/mapMemory';
 import { showFailure } from '@/store/notice';
-import { MIN_ZOOM, useMapState, type CanvasProps, type MapController } from './controller';
-import { Dot } from './Dot';
-import { INKS, type Drawing } from './drawings';
+import { MIN_ZOOM, type CanvasProps } from './controller';
+import { GoogleDrawings, toLatLng } from './GoogleDrawings';
 
 const MAX_ZOOM = 21;
 const TILE_WAIT_MS = 5000;
 
-const toLatLng = ({ lat, lon }: LatLon): LatLng => ({ latitude: lat, longitude: lon });
 const toLatLon = ({ latitude, longitude }: LatLng): LatLon => ({ lat: latitude, lon: longitude });
 const toNative = ({ centre, zoom }: Camera): { center: LatLng; zoom: number; heading: 0; pitch: 0 } => ({
   center: toLatLng(centre),
@@ -21,40 +20,11 @@ const toNative = ({ centre, zoom }: Camera): { center: LatLng; zoom: number; hea
   pitch: 0,
 });
 
-const NativeDrawing = memo(function NativeDrawing({ drawing }: { drawing: Drawing }): ReactNode {
-  if ('at' in drawing) {
-    return (
-      <Marker coordinate={toLatLng(drawing.at)} title={drawing.label} anchor={{ x: 0.5, y: 0.5 }}>
-        <Dot ink={drawing.ink} />
-      </Marker>
-    );
-  }
-  const { shape } = drawing;
-  const { line, fill, width } = INKS[drawing.ink];
-  const stroke = { strokeColor: line, strokeWidth: width };
-  if (shape.type === 'circle') {
-    return <Circle center={toLatLng(shape.centre)} radius={shape.radiusM} fillColor={fill} {...stroke} />;
-  }
-  const coordinates = shape.vertices.map(toLatLng);
-  // Android's map throws on an empty polygon.
-  if (coordinates.length < 2) return null;
-  if (shape.type === 'line') return <Polyline coordinates={coordinates} tappable={false} {...stroke} />;
-  const holes = shape.holes.map((hole) => hole.map(toLatLng));
-  return <Polygon coordinates={coordinates} holes={holes} fillColor={fill} tappable={false} {...stroke} />;
-});
-
-function NativeDrawings({ map }: { map: MapController }): ReactNode {
-  return Object.entries(useMapState(map, (state) => state.layers)).flatMap(([layer, drawings]) =>
-    drawings.map((drawing) => <NativeDrawing key={`${layer}/${drawing.id}`} drawing={drawing} />),
-  );
+interface Props extends CanvasProps {
+  mapType: Exclude<MapType, 'grid'>;
 }
 
-/** Google's map, kept flat and north-up so that Web Mercator alone places the handles over it. */
-export function GoogleCanvas({
-  map,
-  interactive,
-  mapType,
-}: CanvasProps & { mapType: Exclude<MapType, 'grid'> }): ReactNode {
+function GoogleMap({ map, interactive, mapType }: Props): ReactNode {
   const native = useRef<MapView>(null);
   const moves = useRef(0);
   const [initialCamera] = useState(() => toNative(map.view()));
@@ -89,7 +59,7 @@ export function GoogleCanvas({
     const { center, zoom = map.view().zoom } = await native.current.getCamera();
     // A camera that was set meanwhile may bring no event of its own.
     if (move !== moves.current) return settle();
-    map.report.camera({ centre: toLatLon(center), zoom }, false);
+    if (native.current) map.report.camera({ centre: toLatLon(center), zoom }, false);
   }
 
   return (
@@ -119,9 +89,17 @@ export function GoogleCanvas({
         if (isGesture) map.report.gesture();
         if (ready) map.report.camera(map.view(), true);
       }}
-      onRegionChangeComplete={() => void settle().catch(showFailure)}
+      // A map that has just gone has no camera to give.
+      onRegionChangeComplete={() => void settle().catch((error) => native.current && showFailure(error))}
     >
-      <NativeDrawings map={map} />
+      <GoogleDrawings map={map} />
     </MapView>
   );
+}
+
+/** Google's map, kept flat and north-up so that Web Mercator alone places the handles over it. */
+export function GoogleCanvas(props: Props): ReactNode {
+  // Android detaches a screen that is left, and a map that comes back draws each shape as it was first given.
+  const detached = !useIsFocused() && Platform.OS === 'android';
+  return !detached && <GoogleMap {...props} />;
 }

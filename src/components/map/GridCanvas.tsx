@@ -11,7 +11,11 @@ import { ScaleBar } from './ScaleBar';
 const MAX_ZOOM = 27;
 const TAP_SLOP = 10;
 
+/** Android's gestures pass through a view with no background, so the frame's shield does not stop them. */
+const isHeld = (map: MapController): boolean => map.store.getState().held;
+
 function move(map: MapController, from: Pixel, to: Pixel, zoomBy: number, moving: boolean): void {
+  if (isHeld(map)) return;
   const view = map.view();
   map.report.gesture();
   map.report.camera(cameraAfterMove(view, from, to, map.limitZoom(view.zoom + zoomBy)), moving);
@@ -23,6 +27,7 @@ function gridGestures(map: MapController): ComposedGesture {
   const last = { x: 0, y: 0, numberOfPointers: 0 };
 
   const pan = Gesture.Pan()
+    .withTestId('grid-pan')
     .runOnJS(true)
     .minDistance(TAP_SLOP)
     .averageTouches(true)
@@ -38,10 +43,11 @@ function gridGestures(map: MapController): ComposedGesture {
     .onChange(({ focalX: x, focalY: y, scaleChange }) => move(map, { x, y }, { x, y }, Math.log2(scaleChange), true))
     .onEnd(settle);
   const tap = Gesture.Tap()
+    .withTestId('grid-tap')
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
     .maxDuration(1000)
-    .onEnd((touch, tapped) => tapped && map.report.tap(toGround(map.view(), touch)));
+    .onEnd((touch, tapped) => tapped && !isHeld(map) && map.report.tap(toGround(map.view(), touch)));
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
 }
 

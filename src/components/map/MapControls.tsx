@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LatLon } from '@/core/geometry/types';
 import { useFigures } from '@/hooks/useFigures';
@@ -27,6 +27,12 @@ export function MapControls({ map }: { map: MapController }): ReactNode {
     'place',
     useMemo((): Drawing[] => (place ? [{ id: 'place', ink: 'second', at: place }] : []), [place]),
   );
+
+  // This comes after a long wait, when another sheet may be open, and iOS cannot present a second one.
+  const noSignal = locator.problem === 'noSignal';
+  useEffect(() => {
+    if (noSignal) showNotice(t('location.noSignal'), 'error');
+  }, [noSignal, t]);
 
   const zoomBy = (levels: number): void => map.moveTo(map.view().centre, map.view().zoom + levels);
   function goTo(at: LatLon): void {
@@ -71,7 +77,7 @@ export function MapControls({ map }: { map: MapController }): ReactNode {
         )}
         <CoordinatesForm action={t('map.goTo')} onSubmit={goTo} />
       </Sheet>
-      <Sheet title={t('map.myLocation')} visible={locator.problem !== null} onClose={locator.dismiss}>
+      <Sheet title={t('map.myLocation')} visible={locator.problem !== null && !noSignal} onClose={locator.dismiss}>
         {locator.problem && <LocationPrompt problem={locator.problem} onAllow={() => void goToMe()} />}
       </Sheet>
     </>

@@ -1,12 +1,22 @@
 import { renderInApp } from '@jest-support/render';
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { nativeMap } from 'react-native-maps';
 import { hasGoogleMaps } from '@/services/device/googleMaps';
 import { useMapMemory } from '@/store/mapMemory';
+import { useNotice } from '@/store/notice';
 import { useMap } from '../controller';
 import { ShapeMap } from '../ShapeMap';
 
 jest.mock('@/services/device/googleMaps');
+jest.mock('@/services/permissions/location', () => ({ askLocationAccess: async () => 'granted' }));
+jest.mock('@/services/location/currentFix', () => ({ currentFix: async () => null }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
 
 const corners = (size) =>
   [
@@ -37,6 +47,8 @@ jest.useFakeTimers();
 
 beforeEach(() => {
   jest.clearAllMocks();
+  useIsFocused.mockReturnValue(true);
+  useNotice.setState({ notice: null });
   useMapMemory.setState({ mapType: 'hybrid' });
 });
 
@@ -104,4 +116,96 @@ test('a snapshot waits for tiles, and is null when none come', async () => {
   await emit('onMapLoaded');
   expect(await map.snapshot()).toBe('snapshot');
   expect(nativeMap.takeSnapshot).toHaveBeenCalledWith(expect.objectContaining({ result: 'base64' }));
+});
+
+const draw = (layers) => act(() => map.store.setState({ layers }));
+const line = (id, lat, count = 2) => ({
+  id,
+  ink: 'field',
+  shape: { type: 'line', vertices: Array.from({ length: count }, (_, lon) => ({ lat, lon })) },
+});
+
+test('a new drawing is always the last child, wherever its layer lists it', () => {
+  mount();
+  const latitudes = () => screen.UNSAFE_getAllByType('MapPolyline').map(({ props }) => props.coordinates[0].latitude);
+  draw({ under: [line('a', 1, 1)], over: [line('b', 2), line('c', 3)] });
+  expect(latitudes()).toEqual([2, 3]);
+  draw({ under: [line('a', 1)], over: [line('d', 4), line('c', 3), line('b', 2)] });
+  expect(latitudes()).toEqual([2, 3, 1, 4]);
+  draw({ under: [line('a', 1)], over: [line('c', 3)] });
+  draw({ under: [line('a', 1)], over: [line('b', 2), line('c', 3)] });
+  expect(latitudes()).toEqual([3, 1, 2]);
+});
+
+test('a polygon whose corners move is mounted anew on iOS, and only there', () => {
+  mount();
+  const moved = { id: 'a', ink: 'field', shape: { ...shape, vertices: corners(0.003) } };
+  draw({ layer: [{ ...moved, shape }] });
+  const before = screen.UNSAFE_getByType('MapPolygon');
+  draw({ layer: [moved] });
+  const after = screen.UNSAFE_getByType('MapPolygon');
+  expect(after !== before).toBe(Platform.OS === 'ios');
+
+  draw({ layer: [moved, line('b', 1)] });
+  expect(screen.UNSAFE_getByType('MapPolygon') === after).toBe(true);
+});
+
+test("a circle's stroke is in the screen's own pixels on Android", () => {
+  mount();
+  draw({ layer: [{ id: 'a', ink: 'field', shape: { type: 'circle', centre: pins[0].at, radiusM: 50 } }] });
+  expect(screen.UNSAFE_getByType('MapCircle').props.strokeWidth).toBe(
+    Platform.select({ android: 3 * PixelRatio.get(), ios: 3 }),
+  );
+});
+
+test("Android's map goes with its screen, and a new one opens where it was", async () => {
+  mount();
+  await emit('onMapReady');
+  act(() => map.moveTo({ lat: 21, lon: 76 }, 15));
+  useIsFocused.mockReturnValue(false);
+  screen.rerender(<Subject />);
+  expect(screen.queryByTestId('google-map') === null).toBe(Platform.OS === 'android');
+
+  useIsFocused.mockReturnValue(true);
+  screen.rerender(<Subject />);
+  await emit('onMapReady');
+  expect(nativeMap.camera).toMatchObject({ center: { latitude: 21, longitude: 76 }, zoom: 15 });
+});
+
+test('a map that goes while it is asked for its camera shows no failure', async () => {
+  mount();
+  await emit('onMapReady');
+  let refuse;
+  nativeMap.getCamera.mockReturnValueOnce(new Promise((_, reject) => (refuse = reject)));
+  await emit('onRegionChangeComplete');
+  screen.unmount();
+  await act(async () => refuse(new Error('map view is null')));
+  expect(useNotice.getState().notice).toBeNull();
+});
+
+test('a second finger neither pans nor taps the grid while a handle is held', () => {
+  mount(false);
+  const view = map.view();
+  const touch = () => {
+    const pan = getByGestureTestId('grid-pan').handlers;
+    pan.onBegin({ x: 0, y: 0, numberOfPointers: 1 });
+    pan.onUpdate({ x: 50, y: 0, numberOfPointers: 1 });
+    getByGestureTestId('grid-tap').handlers.onEnd({ x: 50, y: 0 }, true);
+  };
+  act(() => map.hold(true));
+  act(touch);
+  expect(map.view()).toBe(view);
+  expect(onTap).not.toHaveBeenCalled();
+
+  act(() => map.hold(false));
+  act(touch);
+  expect(map.view().centre.lon).toBeLessThan(view.centre.lon);
+  expect(onTap).toHaveBeenCalledTimes(1);
+});
+
+test('a search for the phone that ends with no signal is a notice, not a second sheet', async () => {
+  mount();
+  await act(async () => fireEvent.press(screen.getByTestId('my-location')));
+  expect(useNotice.getState().notice.text).toMatch('No GPS signal');
+  expect(screen.queryByTestId('location-prompt')).toBeNull();
 });
