@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE, themedStyles, TOUCH_SIZE } from '@/theme';
 import { Backdrop } from './Backdrop';
@@ -18,13 +18,43 @@ interface Props {
   action?: ReactNode;
   /** `scroll` pads and scrolls the content; `list` leaves both to a list; `full` is edge to edge, for a map or camera. */
   layout?: 'scroll' | 'list' | 'full';
-  /** Stays in view under the content and above the keyboard, for the main action. */
+  /** Stays in view under a `scroll` layout and above the keyboard, for the main action. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The content style of a page, also for a list in a `list` layout. */
 export const PAGE_CONTENT = { ...COLUMN, gap: SPACE.m, padding: SPACE.page, paddingBottom: 2 * SPACE.page } as const;
+
+/** Room for the rest of an input's box and for its error. */
+const UNDER_CARET = 40;
+
+/** Scrolls the focused input clear of the keyboard and the footer, which iOS does not do for a view that only shrinks. */
+function ScrollingPage({ footer, children }: Pick<Props, 'footer' | 'children'>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={(footer ? footerHeight : 0) + UNDER_CARET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={PAGE_CONTENT}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={styles.footer}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
 
 export function Screen({ title, tab, action, layout = 'scroll', footer, children }: Props): ReactNode {
   const { t } = useTranslation();
@@ -44,16 +74,13 @@ export function Screen({ title, tab, action, layout = 'scroll', footer, children
           {action}
         </View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {layout === 'scroll' ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={PAGE_CONTENT}>
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      {layout === 'scroll' ? (
+        <ScrollingPage footer={footer}>{children}</ScrollingPage>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {children}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
@@ -70,5 +97,11 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.xs,
   },
   tabHeader: { paddingStart: SPACE.page, paddingTop: SPACE.s },
-  footer: { ...COLUMN, gap: SPACE.s, paddingHorizontal: SPACE.page, paddingVertical: SPACE.m },
+  footer: {
+    ...COLUMN,
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.page,
+    paddingVertical: SPACE.m,
+    backgroundColor: colors.page,
+  },
 }));
