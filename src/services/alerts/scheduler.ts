@@ -27,6 +27,8 @@ export async function checkAlertAccess(): Promise<AlertAccess> {
 }
 
 export async function askAlertAccess(): Promise<AlertAccess> {
+  // Any request on Android sends the app to the background, which pauses a walk.
+  if ((await checkAlertAccess()) === 'granted') return 'granted';
   // Android prompts only for an app that has a channel.
   await createChannel();
   return toAccess(await Notifications.requestPermissionsAsync());

@@ -5,8 +5,14 @@ import { toFix, type Fix } from './fix';
 export function watchFixes(onFix: (fix: Fix) => void, onError: (error: unknown) => void): () => void {
   let stopped = false;
   const subscription = Location.watchPositionAsync(
-    // Android's default gap between fixes is 25 to 100 m.
-    { accuracy: Location.Accuracy.BestForNavigation, distanceInterval: 0, timeInterval: 1000 },
+    {
+      accuracy: Location.Accuracy.BestForNavigation,
+      // Android's default gap between fixes is 25 to 100 m.
+      distanceInterval: 0,
+      timeInterval: 1000,
+      // With only GPS on, Android would ask for Google's network location at every watch, and refuse it on a no.
+      mayShowUserSettingsDialog: false,
+    },
     (position) => {
       if (!stopped) onFix(toFix(position));
     },

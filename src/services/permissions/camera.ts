@@ -13,6 +13,8 @@ export async function checkCameraAccess(): Promise<CameraAccess> {
   return toAccess(await Camera.getCameraPermissionsAsync());
 }
 
+/** Checks first, since any request on Android sends the app to the background, which pauses a walk. */
 export async function askCameraAccess(): Promise<CameraAccess> {
+  if ((await checkCameraAccess()) === 'granted') return 'granted';
   return toAccess(await Camera.requestCameraPermissionsAsync());
 }

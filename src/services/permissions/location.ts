@@ -16,5 +16,8 @@ export async function checkLocationAccess(): Promise<LocationAccess> {
 
 /** Prompts where the system still allows it, for use while the app is open only. */
 export async function askLocationAccess(): Promise<LocationAccess> {
+  // On Android even a request with nothing to ask sends the app to the background, which pauses a walk.
+  const access = await checkLocationAccess();
+  if (access === 'granted') return access;
   return toAccess(await Location.requestForegroundPermissionsAsync());
 }

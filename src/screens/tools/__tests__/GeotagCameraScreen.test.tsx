@@ -13,7 +13,10 @@ import { GeotagCameraScreen } from '../GeotagCameraScreen';
 jest.mock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = require('react');
   return {
-    Camera: { requestCameraPermissionsAsync: jest.fn() },
+    Camera: {
+      getCameraPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+      requestCameraPermissionsAsync: jest.fn(),
+    },
     CameraView({ ref, onCameraReady }) {
       useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'raw', width: 3000, height: 4000 }) }));
       useEffect(() => void onCameraReady(), [onCameraReady]);

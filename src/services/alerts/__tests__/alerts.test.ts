@@ -108,10 +108,16 @@ test('without permission a reminder is stored, and gets its alert once that is g
 });
 
 test('only Android gets a channel, and before it is asked for permission', async () => {
+  centre.permission = { granted: false, canAskAgain: true };
   await askAlertAccess();
   const [asked] = Notifications.requestPermissionsAsync.mock.invocationCallOrder;
   const before = Notifications.setNotificationChannelAsync.mock.invocationCallOrder.filter((call) => call < asked);
   expect(before).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('a permission that is given is not requested again', async () => {
+  expect(await askAlertAccess()).toBe('granted');
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('erasing everything takes the pending alerts and those on show', async () => {

@@ -2,7 +2,7 @@ import * as IntentLauncher from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import { checkLocationAccess } from '@/services/permissions/location';
+import { askLocationAccess, checkLocationAccess } from '@/services/permissions/location';
 import { openSystemSettings } from '@/services/permissions/systemSettings';
 import { currentFix } from '../currentFix';
 
@@ -10,6 +10,7 @@ jest.mock('expo-location', () => ({
   Accuracy: { BestForNavigation: 6 },
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   watchPositionAsync: jest.fn(),
 }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
@@ -26,6 +27,18 @@ test.each([
   Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
   Location.hasServicesEnabledAsync.mockResolvedValue(switchedOn);
   expect(await checkLocationAccess()).toBe(access);
+});
+
+test.each([
+  [0, { granted: true }],
+  [1, { granted: true, ...rough }],
+  [1, { granted: false, canAskAgain: true }],
+])('asking makes %i requests of the system when it says %j', async (requests, permission) => {
+  Location.requestForegroundPermissionsAsync.mockClear();
+  Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  expect(await askLocationAccess()).toBe('granted');
+  expect(Location.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(requests);
 });
 
 test("Android opens its location switch, and iOS the app's settings", async () => {
@@ -49,6 +62,12 @@ describe('the current fix', () => {
     Location.watchPositionAsync.mockResolvedValue({ remove });
   });
   afterEach(() => jest.useRealTimers());
+
+  test("needs only GPS, and raises no dialog for Google's network location", async () => {
+    void currentFix();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+  });
 
   test.each([
     [[900, 8], 8],
