@@ -100,6 +100,7 @@ test('bad input names its cause and leaves the last good circle', async ({ page 
   await input.fill('');
   await input.pressSequentially('200000');
   await expect(page.getByRole('alert')).toContainText('100 km');
+  await expect(byId(page, 'finish')).toBeDisabled();
   await input.blur();
   await expect(input).toHaveValue('100');
 

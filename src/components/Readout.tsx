@@ -29,7 +29,13 @@ export function BigFigure({ number, live, unit, testID }: BigFigureProps): React
         {live ?? number}
       </Text>
       <Text> </Text>
-      <Text size={unit.length > 8 ? 'small' : 'title'} tone="accentText" bold style={styles.unit}>
+      <Text
+        size={unit.length > 8 ? 'small' : 'title'}
+        tone="accentText"
+        bold
+        maxFontSizeMultiplier={1.3}
+        style={styles.unit}
+      >
         {unit}
       </Text>
     </View>

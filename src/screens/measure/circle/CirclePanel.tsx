@@ -69,7 +69,7 @@ export function CirclePanel({ map, slot, finishLabel, onFinish }: Props): ReactN
   const error = <FieldError error={entry.fault ? t(FAULT_TEXT[entry.fault]) : undefined} />;
 
   function closeOther(): void {
-    entry.end();
+    entry.close();
     setOther(null);
   }
   function finish(): void {
@@ -93,7 +93,13 @@ export function CirclePanel({ map, slot, finishLabel, onFinish }: Props): ReactN
       <AreaReadout
         slot={slot}
         action={
-          <Button label={finishLabel} disabled={!circle} onPress={finish} style={styles.finish} testID="finish" />
+          <Button
+            label={finishLabel}
+            disabled={!circle || entry.refusing}
+            onPress={finish}
+            style={styles.finish}
+            testID="finish"
+          />
         }
       />
       <View style={styles.line}>

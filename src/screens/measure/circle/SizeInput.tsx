@@ -95,7 +95,8 @@ export function SizeInput({ slot, quantity, entry, onEntered }: Props): ReactNod
   }
 
   return (
-    <View style={[box.box, styles.box, typed !== null && entry.fault !== null && box.invalid]}>
+    // Unflattened, so that the input's own frame stays put: Android selects all its text when that first moves.
+    <View collapsable={false} style={[box.box, styles.box, typed !== null && entry.fault !== null && box.invalid]}>
       <View style={styles.label} aria-hidden>
         <Text size="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           <Live

@@ -23,8 +23,12 @@ export interface CircleEntry {
   /** What is being typed for a quantity, or null when its input shows the circle. */
   textOf(quantity: Quantity): string | null;
   fault: EntryFault | null;
+  /** An input shows a size that the circle does not have. */
+  refusing: boolean;
   type(quantity: Quantity, text: string): void;
   end(): void;
+  /** Ends it, and takes its message away with its input. */
+  close(): void;
 }
 
 /** Typing a size: the circle follows each key, and the camera fits it at the end. */
@@ -40,8 +44,17 @@ export function useCircleEntry(scene: CircleScene): CircleEntry {
   const entry = last?.written === history && last.unitSize === unitSizeOf(last.quantity) ? last : null;
   const textOf = (quantity: Quantity): string | null => (entry?.quantity === quantity ? entry.text : null);
 
+  function end(): void {
+    if (!entry || entry.text === null) return;
+    setLast({ ...entry, text: null });
+    if (entry.fault || map.store.getState().held) return;
+    fitCircle(scene);
+    announceCircle(slot);
+  }
+
   return {
     textOf,
+    refusing: entry !== null && entry.fault !== null && entry.text !== null,
     fault: entry?.fault ?? null,
     type(quantity, text) {
       const now = circleHistory(slot);
@@ -55,12 +68,10 @@ export function useCircleEntry(scene: CircleScene): CircleEntry {
       setLast({ quantity, unitSize, text, fault: read.ok ? null : read.fault, start, lastGood, written });
       setCircleHistory(slot, written);
     },
-    end() {
-      if (!entry || entry.text === null) return;
-      setLast({ ...entry, text: null });
-      if (entry.fault || map.store.getState().held) return;
-      fitCircle(scene);
-      announceCircle(slot);
+    end,
+    close() {
+      end();
+      setLast(null);
     },
   };
 }
