@@ -11,7 +11,7 @@ import { SPACE, useColors } from '@/theme';
 
 const SIZE = 220;
 const VIEW_BOX = '-50 -50 100 100';
-const ARROW = 'M0 -33 L19 25 L0 14 L-19 25 Z';
+const ARROW = 'M0 -33 L20 -3 H7 V32 H-7 V-3 H-20 Z';
 const TURN_MS = 200;
 
 function Turning({ degrees, children, testID }: { degrees: number; children: ReactNode; testID?: string }): ReactNode {
