@@ -50,5 +50,6 @@ export function MapFrame({ map, interactive = true, style, children }: Props): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { flexGrow: 1, overflow: 'hidden', userSelect: 'none', backgroundColor: colors.mapGround },
+  // Android's map drops a camera that is set while it has no height, as under a tall keyboard.
+  frame: { flexGrow: 1, minHeight: 1, overflow: 'hidden', userSelect: 'none', backgroundColor: colors.mapGround },
 }));
