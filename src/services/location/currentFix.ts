@@ -1,5 +1,5 @@
 import type { Fix } from './fix';
-import { watchFixes } from './positions';
+import { watchLiveFix } from './liveFix';
 
 const GOOD_ACCURACY_M = 20;
 const SETTLE_MS = 4000;
@@ -15,14 +15,15 @@ export function currentFix(): Promise<Fix | null> {
   return new Promise((resolve) => {
     let best: Fix | null = null;
     let timer = setTimeout(finish, TIMEOUT_MS);
-    const stop = watchFixes((fix) => {
+    const stop = watchLiveFix((fix) => {
+      if (!fix) return;
       if (!best) {
         clearTimeout(timer);
         timer = setTimeout(finish, SETTLE_MS);
       }
       if (!best || accuracyOf(fix) <= accuracyOf(best)) best = fix;
       if (accuracyOf(fix) <= GOOD_ACCURACY_M) finish();
-    }, finish);
+    });
 
     function finish(): void {
       clearTimeout(timer);

@@ -69,6 +69,17 @@ describe('the current fix', () => {
     expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
   });
 
+  test('is not the position that the phone remembers from an hour ago', async () => {
+    const fix = currentFix();
+    Location.watchPositionAsync.mock.lastCall[1]({
+      coords: { latitude: 50, longitude: 60, accuracy: 5 },
+      timestamp: Date.now() - 3_600_000,
+    });
+    receive(12);
+    expect(await fix).toMatchObject({ lat: 1, lon: 2 });
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
   test.each([
     [[900, 8], 8],
     [[60, 900, -1], 60],
