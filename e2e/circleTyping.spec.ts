@@ -66,7 +66,11 @@ test('the circle follows each key, is fitted when entered, and the entry is one 
   const input = byId(page, 'radius-input');
   const first = await input.inputValue();
 
-  await input.fill('2');
+  // In a browser the text is selected a moment after the focus, which would take in a digit typed before then.
+  await input.click();
+  await expect(input).toHaveJSProperty('selectionStart', 0);
+  await expect(input).toHaveJSProperty('selectionEnd', first.length);
+  await input.press('2');
   await expect(byId(page, 'readout-area-m2')).toHaveText('12.57 m²');
   await input.pressSequentially('500');
   await input.press('Enter');
