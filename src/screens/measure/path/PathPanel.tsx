@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { AreaFigure, BigFigure, SquareMetres } from '@/components/Readout';
 import { Text } from '@/components/Text';
@@ -11,6 +11,9 @@ import { useFigures } from '@/hooks/useFigures';
 import { SPACE } from '@/theme';
 import { Panel } from '../Panel';
 import { usePathDraft, type PathScene } from './scene';
+
+/** With larger text, the button would cover the figure's unit, so it goes underneath. */
+const MOST_SCALE_IN_ROW = 1.5;
 
 function Figure({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
@@ -36,6 +39,7 @@ export function PathPanel({ finishLabel, onFinish, children, ...scene }: Props):
   const figures = useFigures();
   const [state, send] = usePathDraft(scene);
   const { areaM2, perimeterM, lengthM, count, canFinish } = readPath(state);
+  const inRow = useWindowDimensions().fontScale <= MOST_SCALE_IN_ROW;
   const isArea = state.type === 'polygon';
 
   function finish(): void {
@@ -47,7 +51,7 @@ export function PathPanel({ finishLabel, onFinish, children, ...scene }: Props):
 
   return (
     <Panel map={scene.map}>
-      <View style={styles.headline}>
+      <View style={inRow && styles.headline}>
         {isArea ? (
           <AreaFigure areaM2={areaM2} testID="readout-area" />
         ) : (
@@ -57,7 +61,13 @@ export function PathPanel({ finishLabel, onFinish, children, ...scene }: Props):
             testID="readout-perimeter"
           />
         )}
-        <Button label={finishLabel} disabled={!canFinish} onPress={finish} style={styles.finish} testID="finish" />
+        <Button
+          label={finishLabel}
+          disabled={!canFinish}
+          onPress={finish}
+          style={inRow && styles.finish}
+          testID="finish"
+        />
       </View>
       <View style={styles.figures}>
         {isArea ? (
