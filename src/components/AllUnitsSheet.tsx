@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   tile: {
     flexGrow: 1,
-    flexBasis: 140,
+    minWidth: '48%',
     paddingHorizontal: SPACE.m,
     paddingVertical: 6,
     borderRadius: RADIUS.input,

@@ -66,7 +66,7 @@ export function Screen({ title, tab, action, layout = 'scroll', footer, children
     <View style={[styles.page, clear, !tab && { paddingBottom: insets.bottom }]}>
       {layout !== 'full' && <Backdrop />}
       {title !== undefined && (
-        <View style={[styles.header, tab && styles.tabHeader]}>
+        <View style={[styles.header, tab && styles.tabHeader, !action && styles.bareHeader]}>
           {!tab && <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} testID="back" />}
           <Text role="heading" size={tab ? 'heading' : 'title'} numberOfLines={2} style={styles.fill}>
             {title}
@@ -96,6 +96,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH_SIZE + SPACE.xs,
     paddingHorizontal: SPACE.xs,
   },
+  bareHeader: { paddingEnd: SPACE.page },
   tabHeader: { paddingStart: SPACE.page, paddingTop: SPACE.s },
   footer: {
     ...COLUMN,

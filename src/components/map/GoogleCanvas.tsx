@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type LatLng } from 'react-native-maps';
 import type { LatLon } from '@/core/geometry/types';
@@ -10,6 +10,7 @@ import { MIN_ZOOM, type CanvasProps } from './controller';
 import { GoogleDrawings, toLatLng } from './GoogleDrawings';
 
 const MAX_ZOOM = 21;
+const CAMERA_CHECK_MS = 300;
 const TILE_WAIT_MS = 5000;
 
 const toLatLon = ({ latitude, longitude }: LatLng): LatLon => ({ lat: latitude, lon: longitude });
@@ -34,12 +35,32 @@ function GoogleMap({ map, interactive, mapType }: Props): ReactNode {
     return { loaded: new Promise<boolean>((resolve) => (arrive = resolve)), arrive };
   });
 
+  // The event's region is the bounds' middle on Android and the camera's target on iOS, so ask for the camera.
+  const settle = useCallback((): void => {
+    if (!ready) return;
+    const move = moves.current;
+    native.current?.getCamera().then(
+      ({ center, zoom = map.view().zoom }) => {
+        // A camera that was set meanwhile may bring no event of its own.
+        if (move !== moves.current) settle();
+        else if (native.current) map.report.camera({ centre: toLatLon(center), zoom }, false);
+      },
+      // A map that has just gone has no camera to give.
+      (error) => native.current && showFailure(error),
+    );
+  }, [map, ready]);
+
   useEffect(() => {
+    let check: ReturnType<typeof setTimeout> | undefined;
     map.report.canvas({
       maxZoom: MAX_ZOOM,
       setCamera(camera) {
         moves.current++;
-        if (ready) native.current?.setCamera(toNative(camera));
+        if (!ready) return;
+        native.current?.setCamera(toNative(camera));
+        // Where its imagery ends, Google stops at a lower zoom, and a camera that did not move may send no event.
+        clearTimeout(check);
+        check = setTimeout(() => map.store.getState().moving || settle(), CAMERA_CHECK_MS);
       },
       async snapshot() {
         let timer: ReturnType<typeof setTimeout> | undefined;
@@ -50,17 +71,8 @@ function GoogleMap({ map, interactive, mapType }: Props): ReactNode {
         return native.current.takeSnapshot({ format: 'jpg', quality: 0.85, result: 'base64' });
       },
     });
-  }, [map, ready, tiles]);
-
-  // The event's region is the bounds' middle on Android and the camera's target on iOS, so ask for the camera.
-  async function settle(): Promise<void> {
-    if (!ready || !native.current) return;
-    const move = moves.current;
-    const { center, zoom = map.view().zoom } = await native.current.getCamera();
-    // A camera that was set meanwhile may bring no event of its own.
-    if (move !== moves.current) return settle();
-    if (native.current) map.report.camera({ centre: toLatLon(center), zoom }, false);
-  }
+    return () => clearTimeout(check);
+  }, [map, ready, tiles, settle]);
 
   return (
     <MapView
@@ -89,8 +101,7 @@ function GoogleMap({ map, interactive, mapType }: Props): ReactNode {
         if (isGesture) map.report.gesture();
         if (ready) map.report.camera(map.view(), true);
       }}
-      // A map that has just gone has no camera to give.
-      onRegionChangeComplete={() => void settle().catch((error) => native.current && showFailure(error))}
+      onRegionChangeComplete={settle}
     >
       <GoogleDrawings map={map} />
     </MapView>

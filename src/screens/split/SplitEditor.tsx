@@ -12,7 +12,7 @@ import type { Circle, Polygon } from '@/core/geometry/types';
 import { reducePath, shownSketch, startPath } from '@/core/modes/path';
 import type { Field } from '@/core/records';
 import { Panel } from '../measure/Panel';
-import { MapMessage, MapWarning } from '../measure/path/MapMessage';
+import { MapMessage, MapWarning } from '@/components/map/MapMessage';
 import { lineDrawings } from '../measure/path/pathDrawings';
 import { PathTools } from '../measure/path/PathTools';
 import { PartsForm } from './PartsForm';

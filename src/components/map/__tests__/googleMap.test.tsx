@@ -209,3 +209,13 @@ test('a search for the phone that ends with no signal is a notice, not a second 
   expect(useNotice.getState().notice.text).toMatch('No GPS signal');
   expect(screen.queryByTestId('location-prompt')).toBeNull();
 });
+
+test('a zoom that Google refuses without an event does not put the handles out of scale', async () => {
+  mount();
+  await emit('onMapReady');
+  nativeMap.camera = { center: { latitude: 20, longitude: 75 }, zoom: 19 };
+  nativeMap.setCamera.mockImplementationOnce(() => {});
+  act(() => map.moveTo({ lat: 20, lon: 75 }, 21));
+  await act(() => jest.advanceTimersByTimeAsync(300));
+  expect(map.view().zoom).toBe(19);
+});

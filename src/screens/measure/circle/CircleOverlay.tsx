@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useMapLayer, useMapState, useMapTap, useStillView, type MapController } from '@/components/map/controller';
 import type { Drawing } from '@/components/map/drawings';
-import { MapHint } from '@/components/map/MapHint';
+import { MapLabel } from '@/components/map/Dot';
+import { MapMessage } from '@/components/map/MapMessage';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useCircleHistory } from '@/store/circleDraft';
 import { HistoryButtons } from '../HistoryButtons';
@@ -14,7 +15,12 @@ import { CircleHandles } from './CircleHandles';
 function Hint({ map, placed }: { map: MapController; placed: boolean }): ReactNode {
   const { t } = useTranslation();
   const held = useMapState(map, (state) => state.held);
-  return !held && <MapHint text={t(placed ? 'circle.hintRadius' : 'circle.hintCentre')} />;
+  if (held) return null;
+  return (
+    <MapMessage map={map}>
+      <MapLabel text={t(placed ? 'circle.hintRadius' : 'circle.hintCentre')} testID="map-hint" />
+    </MapMessage>
+  );
 }
 
 /** All that Circle mode puts on the map. */

@@ -12,7 +12,7 @@ import { useFigures } from '@/hooks/useFigures';
 import { usePaths } from '@/store/paths';
 import { wasLeft } from '@/store/walking';
 import { SPACE, TOUCH_SIZE } from '@/theme';
-import { MapMessage, MapWarning } from './MapMessage';
+import { MapMessage, MapWarning } from '@/components/map/MapMessage';
 import { keptDrawing, lineDrawings, ringDrawings } from './pathDrawings';
 import { PathTools } from './PathTools';
 import { usePathDraft, type PathScene } from './scene';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Directed } from '@/components/Directed';
-import { Icon } from '@/components/Icon';
-import { useMapState, type MapController } from '@/components/map/controller';
-import { Text } from '@/components/Text';
+import { Directed } from '../Directed';
+import { Icon } from '../Icon';
+import { useMapState, type MapController } from './controller';
+import { Text } from '../Text';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '@/theme';
 
 const BUTTONS = { left: 3, right: 4 };
