@@ -139,12 +139,16 @@ test('the drawn rim lies one radius from the centre on the ground, at any latitu
 
     const centre = await middleOf(byId(page, 'centre-handle'));
     const radiansPerPixel = (await mapScale(page)) / (R * Math.cos(lat * rad));
-    const rim = await byId(page, 'circle-rim').evaluate((path: SVGPathElement) =>
-      Array.from({ length: 17 }, (_, i) => {
-        const { x, y } = path.getPointAtLength((path.getTotalLength() * i) / 17).matrixTransform(path.getScreenCTM()!);
+    const rim = await byId(page, 'circle-outline').evaluate((outline: SVGPathElement) => {
+      const path = outline.cloneNode() as SVGPathElement;
+      path.setAttribute('d', outline.getAttribute('d')!.split('Z')[0]);
+      return Array.from({ length: 17 }, (_, i) => {
+        const { x, y } = path
+          .getPointAtLength((path.getTotalLength() * i) / 17)
+          .matrixTransform(outline.getScreenCTM()!);
         return { x, y };
-      }),
-    );
+      });
+    });
     for (const { x, y } of rim) {
       const mercatorY = Math.log(Math.tan(Math.PI / 4 + (lat * rad) / 2)) + (centre.y - y) * radiansPerPixel;
       const rimLat = (2 * Math.atan(Math.exp(mercatorY)) - Math.PI / 2) / rad;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -21,8 +21,7 @@ interface Props {
 
 const SLIDE_MS = 150;
 
-/** The app's one modal: a bottom sheet whose content scrolls and stays above the keyboard. */
-export function Sheet({ title, visible, onClose, onHidden, children }: Props): ReactNode {
+function OpenedSheet({ title, visible, onClose, onHidden, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -61,6 +60,14 @@ export function Sheet({ title, visible, onClose, onHidden, children }: Props): R
       {visible && <NoticeBar inSheet />}
     </Modal>
   );
+}
+
+/** The app's one modal: a bottom sheet whose content scrolls and stays above the keyboard. */
+export function Sheet(props: Props): ReactNode {
+  // A screen holds several sheets, and most are never opened.
+  const [opened, setOpened] = useState(false);
+  if (props.visible && !opened) setOpened(true);
+  return opened && <OpenedSheet {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -32,12 +32,12 @@ export function openCircleDraft(slot: DraftSlot, circle: Circle): void {
 }
 
 /** Digits cannot be read faster than this, and laying them out costs more than all the rest of a frame. */
-const READOUT_GAP_MS = 50;
+const READOUT_GAP_MS = 66;
 
 let latest: Circle | undefined;
 let waiting: ReturnType<typeof setTimeout> | undefined;
 
-/** Shows a dragged circle in the readouts: at once, and then about 20 times a second. */
+/** Shows a dragged circle in the readouts: at once, and then about 15 times a second. */
 export function dragCircle(slot: DraftSlot, circle: Circle): void {
   latest = circle;
   if (waiting !== undefined) return;
@@ -60,8 +60,14 @@ export function useCircleHistory(slot: DraftSlot): CircleHistory {
   return useDrafts((drafts) => drafts[slot] ?? NO_CIRCLE);
 }
 
-/** The radius as it is at this moment, a drag included. */
-export function useLiveRadiusM(slot: DraftSlot): number | undefined {
-  const settled = useCircleHistory(slot).present?.radiusM;
-  return useDragged((dragged) => dragged[slot]?.radiusM) ?? settled;
+/** The radius as it is at this moment, a drag included, or 0 with no circle. */
+export function liveRadiusM(slot: DraftSlot): number {
+  return (useDragged.getState()[slot] ?? circleHistory(slot).present)?.radiusM ?? 0;
 }
+
+export function useLiveRadiusM(slot: DraftSlot): number {
+  useCircleHistory(slot);
+  return useDragged(() => liveRadiusM(slot));
+}
+
+export const watchDrag = useDragged.subscribe;

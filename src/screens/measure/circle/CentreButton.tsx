@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { CoordinatesForm } from '@/components/CoordinatesForm';
@@ -14,7 +14,7 @@ import { showNotice } from '@/store/notice';
 import { placeCentre, revealCircle, type CircleScene } from './actions';
 
 /** Sets the centre from the phone's position or from typed coordinates. */
-export function CentreButton(scene: CircleScene): ReactNode {
+export const CentreButton = memo(function CentreButton(scene: CircleScene): ReactNode {
   const { t } = useTranslation();
   const { map, slot } = scene;
   const figures = useFigures();
@@ -67,4 +67,4 @@ export function CentreButton(scene: CircleScene): ReactNode {
       </Sheet>
     </>
   );
-}
+});

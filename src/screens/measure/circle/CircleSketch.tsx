@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
@@ -47,10 +47,9 @@ interface Props {
 
 /** The rim, the radius line and its length, over the map. */
 export function CircleSketch({ slot, view, sketch }: Props): ReactNode {
-  const rim = useDerivedValue(() => rimPath(view, sketch.get().circle));
-  const line = useDerivedValue(() => {
-    const { centre, handle } = sketch.get();
-    return `M${centre.x} ${centre.y}L${handle.x} ${handle.y}`;
+  const outline = useDerivedValue(() => {
+    const { circle, centre, handle } = sketch.get();
+    return `${rimPath(view, circle)}M${centre.x} ${centre.y}L${handle.x} ${handle.y}`;
   });
   const labelPlace = useAnimatedStyle(() => {
     const { centre, handle, held } = sketch.get();
@@ -59,12 +58,10 @@ export function CircleSketch({ slot, view, sketch }: Props): ReactNode {
   });
 
   return (
-    <View style={styles.layer} aria-hidden>
+    <View style={[styles.layer, { width: view.width, height: view.height }]} aria-hidden>
       <Svg width={view.width} height={view.height}>
-        <Stroke path={rim} color={MAP_INK.casing} width={5} fill={MAP_INK.fill} />
-        <Stroke path={line} color={MAP_INK.casing} width={4} />
-        <Stroke path={line} color={MAP_INK.light} width={2} />
-        <Stroke path={rim} color={MAP_INK.line} width={3} testID="circle-rim" />
+        <Stroke path={outline} color={MAP_INK.casing} width={5} fill={MAP_INK.fill} />
+        <Stroke path={outline} color={MAP_INK.line} width={3} testID="circle-outline" />
       </Svg>
       <Animated.View style={[styles.label, labelPlace]}>
         <MapLabel text={<Live slot={slot} write={useFigures().exactDistance} />} testID="radius-label" />
@@ -73,9 +70,13 @@ export function CircleSketch({ slot, view, sketch }: Props): ReactNode {
   );
 }
 
+/** Keeps a browser from laying out the whole page for a change within. */
+const CONTAINED = Platform.select({ web: { contain: 'strict' } as ViewStyle });
+
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  layer: { ...CONTAINED, position: 'absolute', pointerEvents: 'none' },
   label: {
+    ...CONTAINED,
     position: 'absolute',
     left: -100,
     top: -20,

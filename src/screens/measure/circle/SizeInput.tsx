@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ChoiceSheet } from '@/components/SelectField';
 import { Text } from '@/components/Text';
@@ -12,33 +12,19 @@ import { areaUnitM2 } from '@/core/units/units';
 import { useFigures } from '@/hooks/useFigures';
 import { useSettingChoices } from '@/hooks/useSettingChoices';
 import type { ExactFigure, Figures } from '@/i18n/figures';
-import { useLiveRadiusM } from '@/store/circleDraft';
 import type { DraftSlot } from '@/store/drafts';
 import { RADIUS, SPACE, themedStyles, TOUCH_SIZE, TYPE } from '@/theme';
-import { Live } from './Live';
+import { Live, LiveInput } from './Live';
 import type { CircleEntry } from './useCircleEntry';
 
-function shownValue(figures: Figures, radiusM: number | undefined, quantity: Quantity): ExactFigure {
-  if (radiusM === undefined) return { text: '', rounded: false };
+function shownValue(figures: Figures, radiusM: number, quantity: Quantity): ExactFigure {
+  if (radiusM === 0) return { text: '', rounded: false };
   const size = quantityOf(radiusM, quantity);
   if (quantity !== 'area') return figures.exactLength(size);
   return figures.exact(size / areaUnitM2(figures.areaUnit, figures.sizes), AREA_DECIMALS[figures.areaUnit]);
 }
 
-interface LiveInputProps extends TextInputProps {
-  slot: DraftSlot;
-  quantity: Quantity;
-  typed: string | null;
-  ref: Ref<TextInput>;
-}
-
-/** On its own, so that a drag renders the input and not the box around it. */
-function LiveInput({ slot, quantity, typed, ...input }: LiveInputProps): ReactNode {
-  const shown = shownValue(useFigures(), useLiveRadiusM(slot), quantity);
-  return <TextInput {...input} value={typed ?? shown.text} />;
-}
-
-function UnitButton({ area }: { area: boolean }): ReactNode {
+const UnitButton = memo(function UnitButton({ area }: { area: boolean }): ReactNode {
   const styles = useStyles();
   const figures = useFigures();
   const choices = useSettingChoices();
@@ -61,7 +47,7 @@ function UnitButton({ area }: { area: boolean }): ReactNode {
       {area ? <ChoiceSheet {...choices.areaUnit} {...sheet} /> : <ChoiceSheet {...choices.distanceUnit} {...sheet} />}
     </>
   );
-}
+});
 
 interface Props {
   slot: DraftSlot;
@@ -107,10 +93,9 @@ export function SizeInput({ slot, quantity, entry, onEntered }: Props): ReactNod
       </View>
       <LiveInput
         slot={slot}
-        quantity={quantity}
         ref={input}
         aria-label={label}
-        typed={typed}
+        write={(now) => typed ?? shownValue(figures, now, quantity).text}
         onChangeText={(text) => entry.type(quantity, text)}
         onSubmitEditing={submit}
         onBlur={entry.end}
