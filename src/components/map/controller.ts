@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useStore, createStore, type StoreApi } from 'zustand';
+import { samePoint } from '@/core/geometry/segment';
 import type { LatLon } from '@/core/geometry/types';
 import { cameraAround, type Camera, type Size, type Viewport } from '@/core/geometry/viewport';
 import type { Drawing } from './drawings';
@@ -110,7 +111,11 @@ function createMapController(camera: Camera): MapController {
         store.setState({ view: { ...map.view(), width, height } });
         applyFit();
       },
-      camera: (moved, moving) => store.setState({ view: { ...map.view(), ...moved }, moving }),
+      camera({ centre, zoom }, moving) {
+        const view = map.view();
+        const unmoved = zoom === view.zoom && samePoint(centre, view.centre);
+        store.setState({ view: unmoved ? view : { ...view, centre, zoom }, moving });
+      },
       gesture() {
         noteUse();
       },

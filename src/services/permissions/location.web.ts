@@ -1,5 +1,7 @@
 import type { LocationAccess } from './types';
 
+const POSITION_WAIT_MS = 5000;
+
 /** A dismissed prompt leaves the browser's state at "prompt". */
 let refused = false;
 
@@ -16,8 +18,8 @@ export async function askLocationAccess(): Promise<LocationAccess> {
     navigator.geolocation.getCurrentPosition(
       () => resolve(false),
       (error) => resolve(error.code === error.PERMISSION_DENIED),
-      { timeout: 1, maximumAge: Infinity },
+      { timeout: POSITION_WAIT_MS, maximumAge: Infinity },
     ),
   );
-  return refused ? 'denied' : 'granted';
+  return checkLocationAccess();
 }
