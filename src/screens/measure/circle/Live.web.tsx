@@ -17,7 +17,8 @@ function useLiveText({ slot, write }: LiveProps, show: (text: string) => void): 
 export function Live(props: LiveProps): ReactNode {
   const span = useRef<HTMLSpanElement>(null);
   useLiveText(props, (text) => {
-    if (span.current && span.current.textContent !== text) span.current.textContent = text;
+    const node = span.current?.firstChild ?? span.current?.appendChild(new Text());
+    if (node && node.nodeValue !== text) node.nodeValue = text;
   });
   return <span ref={span} />;
 }
