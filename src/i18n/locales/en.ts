@@ -12,7 +12,6 @@ const en = {
   'app.openFailed.otherTab': 'The app is open in another tab. Close that tab, then try again.',
   'app.openFailed.unreadable': 'Nothing was deleted. Check that the phone has free space, then try again.',
 
-  'common.add': 'Add',
   'common.back': 'Back',
   'common.cancel': 'Cancel',
   'common.close': 'Close',
@@ -22,7 +21,6 @@ const en = {
   'common.discard': 'Discard',
   'common.discardTitle': 'Discard your changes?',
   'common.done': 'Done',
-  'common.edit': 'Edit',
   'common.failed': 'That did not work: {{cause}}',
   'common.import': 'Import',
   'common.loadFailed': 'Could not load this',
