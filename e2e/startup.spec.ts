@@ -1,4 +1,4 @@
-import { byId, expect, openApp, test } from './support/app';
+import { byId, expect, openApp, sheetClosed, test } from './support/app';
 import { exposeDatabase, runSql } from './support/database';
 
 test('onboarding is passed once, and a second tab is told why it cannot open', async ({ page, context }) => {
@@ -19,4 +19,12 @@ test('data from a newer release gets a clear message, also on another try', asyn
   await expect(page.getByText('It was saved by a newer version of this app.')).toBeVisible();
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('Nothing was deleted.')).toBeVisible();
+});
+
+test('a tap outside a sheet closes it', async ({ page }) => {
+  await openApp(page);
+  await byId(page, 'tab-new').click();
+  await byId(page, 'new-circle').hover();
+  await page.mouse.click(180, 40);
+  await sheetClosed(page);
 });

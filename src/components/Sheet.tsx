@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,7 +29,8 @@ function OpenedSheet({ title, visible, onClose, onHidden, children }: Props): Re
   return (
     <Modal
       isVisible={visible}
-      onBackdropPress={onClose}
+      // In a browser, the library's own backdrop reads a ref in a way that React 19 reports as an error.
+      customBackdrop={<Pressable onPress={onClose} accessible={false} tabIndex={-1} style={styles.backdrop} />}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationInTiming={SLIDE_MS}
@@ -72,6 +73,7 @@ export function Sheet(props: Props): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   shrink: { flexShrink: 1 },
   sheet: {
     ...COLUMN,
