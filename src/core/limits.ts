@@ -9,4 +9,6 @@ export const LIMITS = {
   fieldNameLength: 60,
   fieldNotesLength: 2000,
   groupNameLength: 40,
+  /** A larger photo is scaled down to this on its long side. */
+  photoSidePx: 2048,
 } as const;

@@ -80,18 +80,12 @@ export async function getParts(db: Db, parentId: string): Promise<Field[]> {
   return (await db.getAllAsync<FieldRow>(`${SELECT_FIELD} WHERE parentId = ? ORDER BY rowid`, parentId)).map(toField);
 }
 
-/** Their photo files stay until the next sweep, so call it inside `deleteWithPhotos`. */
-export async function deleteParts(db: Db, parentId: string): Promise<void> {
-  await db.runAsync('DELETE FROM fields WHERE parentId = ?', parentId);
-}
-
-export const BELONGINGS = ['parts', 'points', 'activities', 'reminders', 'photos'] as const;
-export type Belongings = Record<(typeof BELONGINGS)[number], number>;
+/** The records that can be filed under a field. */
+export const RECORD_TABLES = ['points', 'activities', 'reminders', 'photos'] as const;
+export type Belongings = Record<'parts' | (typeof RECORD_TABLES)[number], number>;
 
 /** What deleting the field would take with it. */
 export function countBelongings(db: Db, id: string): Promise<Belongings | null> {
-  const counts = BELONGINGS.slice(1).map(
-    (table) => `(SELECT count(*) FROM ${table} WHERE fieldId IN family) AS ${table}`,
-  );
+  const counts = RECORD_TABLES.map((table) => `(SELECT count(*) FROM ${table} WHERE fieldId IN family) AS ${table}`);
   return db.getFirstAsync(`${WITH_FAMILY} SELECT (SELECT count(*) - 1 FROM family) AS parts, ${counts.join()}`, id);
 }

@@ -2,14 +2,12 @@ import type { Polygon, Shape } from '@/core/geometry/types';
 import type { Field } from '@/core/records';
 import type { Db } from './connection';
 import { getPartSummaries } from './fieldLists';
-import { deleteParts, insertFields, updateFieldShape } from './fields';
+import { insertFields, RECORD_TABLES, updateFieldShape } from './fields';
 
 export interface NewPart {
   name: string;
   shape: Polygon;
 }
-
-const RECORD_TABLES = ['points', 'activities', 'reminders', 'photos'] as const;
 
 /** Removes a field's parts, and theirs. What was recorded on them moves to the field. */
 async function mergeParts(db: Db, id: string): Promise<void> {
@@ -19,7 +17,7 @@ async function mergeParts(db: Db, id: string): Promise<void> {
       await db.runAsync(`UPDATE ${table} SET fieldId = ? WHERE fieldId = ?`, [id, part.id]);
     }
   }
-  await deleteParts(db, id);
+  await db.runAsync('DELETE FROM fields WHERE parentId = ?', id);
 }
 
 /** Stores the parts of a split in place of any earlier ones. Call it inside a transaction. */

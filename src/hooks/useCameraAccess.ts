@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { askCameraAccess, checkCameraAccess, type CameraAccess } from '@/services/permissions/camera';
+import type { Access } from '@/services/permissions/access';
+import { askCameraAccess, checkCameraAccess } from '@/services/permissions/camera';
 import { showFailure } from '@/store/notice';
 
 /** Asks for the camera on mounting, and notices a change in the system's settings. Undefined until answered. */
-export function useCameraAccess(): { access: CameraAccess | undefined; ask(): void } {
-  const [access, setAccess] = useState<CameraAccess>();
+export function useCameraAccess(): { access: Access | undefined; ask(): void } {
+  const [access, setAccess] = useState<Access>();
   const ask = useCallback(() => void askCameraAccess().then(setAccess, showFailure), []);
 
   useEffect(() => {

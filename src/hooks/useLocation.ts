@@ -6,7 +6,7 @@ import { currentFix } from '@/services/location/currentFix';
 import type { Fix } from '@/services/location/fix';
 import { askLocationAccess, checkLocationAccess } from '@/services/permissions/location';
 import { openSystemSettings } from '@/services/permissions/systemSettings';
-import type { LocationAccess } from '@/services/permissions/types';
+import type { LocationAccess } from '@/services/permissions/access';
 import { showFailure, showNotice } from '@/store/notice';
 import { queryClient } from './queries';
 

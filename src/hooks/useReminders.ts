@@ -11,7 +11,7 @@ import {
 } from '@/db/reminders';
 import { deleteRow } from '@/db/rows';
 import { askAlertAccess, checkAlertAccess } from '@/services/alerts/scheduler';
-import type { AlertAccess } from '@/services/alerts/types';
+import type { Access } from '@/services/permissions/access';
 import { showFailure } from '@/store/notice';
 import { queryClient, useDbMutation, useDbQuery } from './queries';
 import { useLongList, type LongList } from './useLongList';
@@ -19,7 +19,7 @@ import { useLongList, type LongList } from './useLongList';
 const ACCESS_KEY = ['alertAccess'];
 
 /** Never prompts. */
-export function useAlertAccess(): UseQueryResult<AlertAccess> {
+export function useAlertAccess(): UseQueryResult<Access> {
   return useQuery({ queryKey: ACCESS_KEY, queryFn: checkAlertAccess });
 }
 

@@ -48,7 +48,7 @@ export function createFigures(t: TFunction, language: LanguageCode, units: UnitS
   const sizes = localSizes(units);
   const unitM = DISTANCE_UNIT_M[distanceUnit];
 
-  // A drag writes several figures a frame, so each label is translated once.
+  // A drag writes several figures many times a second, so each label is translated once.
   const labels = new Map<string, string>();
   const label = (key: `unit.${AreaUnit | DistanceUnit}` | `square.${DistanceUnit}`): string => {
     if (!labels.has(key)) labels.set(key, t(key, { state: t(`state.${units.bighaState}`) }));

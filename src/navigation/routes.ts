@@ -31,7 +31,7 @@ export type Routes = {
   MyLocation: undefined;
   Navigate: { target?: LatLon & { name: string } };
   Converter: undefined;
-  GeotagCamera: { fieldId?: string };
+  GeotagCamera: undefined;
   Unfiled: undefined;
   Settings: undefined;
 };

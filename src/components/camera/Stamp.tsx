@@ -1,13 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Image, PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
+import { LIMITS } from '@/core/limits';
 import { i18n } from '@/i18n';
 import { MAP_INK } from '@/theme';
 import { Directed } from '../Directed';
 import { Text } from '../Text';
 import type { Picture } from './types';
 
-const LONGEST_SIDE_PX = 2048;
 /** The footer's text is the picture's shorter side over this. */
 const TEXT_SHARE = 26;
 
@@ -41,7 +41,7 @@ interface Job {
 /** The picture over its footer, out of sight. A view is captured at its own size, so it is as large as the picture. */
 function Easel({ picture: { uri, width, height }, lines, resolve, reject }: Job): ReactNode {
   const view = useRef<View>(null);
-  const scale = Math.min(1, LONGEST_SIDE_PX / Math.max(width, height)) / PixelRatio.get();
+  const scale = Math.min(1, LIMITS.photoSidePx / Math.max(width, height)) / PixelRatio.get();
   const size = { width: width * scale, height: height * scale };
   // A loaded image is drawn in the next frame.
   const capture = (): unknown => requestAnimationFrame(() => captureRef(view, CAPTURE).then(resolve, reject));

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 
 const STEP = 24;
 
-/** The start of a list, with a button for more: one import can bring thousands of points. */
+/** The start of a list, with a button for more. */
 export function FirstFew<Item>({ items, children }: { items: Item[]; children(shown: Item[]): ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [count, setCount] = useState(STEP);

@@ -18,7 +18,6 @@ import { useDates } from '@/hooks/useDates';
 import { useLiveFix } from '@/hooks/useLiveFix';
 import { useAddPhotos, usePhotos } from '@/hooks/usePhotos';
 import { useStartOf } from '@/hooks/useStartOf';
-import type { ScreenProps } from '@/navigation/routes';
 import { pickFromGallery } from '@/services/photos/pictures';
 import { dropCachedPicture } from '@/services/photos/storage';
 import { causeOf, showFailure, showNotice } from '@/store/notice';
@@ -26,12 +25,12 @@ import { TYPE } from '@/theme';
 
 const RECENT_PHOTOS = 3;
 
-export function GeotagCameraScreen({ route }: ScreenProps<'GeotagCamera'>): ReactNode {
+export function GeotagCameraScreen(): ReactNode {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const dates = useDates();
   const minute = useStartOf('minute');
-  const [fieldId, setFieldId] = useState(route.params.fieldId ?? null);
+  const [fieldId, setFieldId] = useState<string | null>(null);
   const { fix, problem } = useLiveFix();
   const address = useAddress(fix);
   const { stamp, release, easel } = useStamper();

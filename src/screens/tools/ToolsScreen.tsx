@@ -24,11 +24,7 @@ export function ToolsScreen(): ReactNode {
           icon={icon}
           title={t(title)}
           detail={t(about)}
-          onPress={() =>
-            route === 'Navigate' || route === 'GeotagCamera'
-              ? navigation.navigate(route, {})
-              : navigation.navigate(route)
-          }
+          onPress={() => (route === 'Navigate' ? navigation.navigate(route, {}) : navigation.navigate(route))}
           testID={`tool-${route}`}
         />
       ))}

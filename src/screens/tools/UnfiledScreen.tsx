@@ -22,7 +22,7 @@ export function UnfiledScreen({ navigation }: ScreenProps<'Unfiled'>): ReactNode
       {points.data?.length === 0 && photos.data?.length === 0 && (
         <EmptyState icon="map-marker-alt" title={t('unfiled.empty')} hint={t('unfiled.emptyHint')}>
           <Button label={t('tool.myLocation')} onPress={() => navigation.navigate('MyLocation')} />
-          <Button kind="secondary" label={t('tool.geotag')} onPress={() => navigation.navigate('GeotagCamera', {})} />
+          <Button kind="secondary" label={t('tool.geotag')} onPress={() => navigation.navigate('GeotagCamera')} />
         </EmptyState>
       )}
       <Loaded query={points}>

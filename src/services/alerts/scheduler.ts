@@ -1,7 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/i18n';
-import type { Alert, AlertAccess, AlertListeners } from './types';
+import { toAccess, type Access } from '@/services/permissions/access';
+import type { Alert, AlertListeners } from './types';
 
 /** iOS keeps 64 pending alerts, and Android refuses an app's 501st alarm. */
 export const ALERT_CAPACITY = Platform.OS === 'ios' ? 64 : 400;
@@ -16,17 +17,12 @@ async function createChannel(): Promise<void> {
   });
 }
 
-function toAccess({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): AlertAccess {
-  if (granted) return 'granted';
-  return canAskAgain ? 'unasked' : 'denied';
-}
-
 /** Never prompts. */
-export async function checkAlertAccess(): Promise<AlertAccess> {
+export async function checkAlertAccess(): Promise<Access> {
   return toAccess(await Notifications.getPermissionsAsync());
 }
 
-export async function askAlertAccess(): Promise<AlertAccess> {
+export async function askAlertAccess(): Promise<Access> {
   // Any request on Android sends the app to the background, which pauses a walk.
   if ((await checkAlertAccess()) === 'granted') return 'granted';
   // Android prompts only for an app that has a channel.

@@ -1,4 +1,5 @@
-import type { Alert, AlertAccess, AlertListeners } from './types';
+import type { Access } from '@/services/permissions/access';
+import type { Alert, AlertListeners } from './types';
 
 // A page can alert only while it is open. It watches the clock, since a timer stands still while the computer sleeps.
 
@@ -8,12 +9,12 @@ const TICK_MS = 1000;
 let pending: readonly Alert[] = [];
 const shown = new Set<Notification>();
 
-export async function checkAlertAccess(): Promise<AlertAccess> {
+export async function checkAlertAccess(): Promise<Access> {
   if (!('Notification' in window)) return 'denied';
   return Notification.permission === 'default' ? 'unasked' : Notification.permission;
 }
 
-export async function askAlertAccess(): Promise<AlertAccess> {
+export async function askAlertAccess(): Promise<Access> {
   if ((await checkAlertAccess()) === 'unasked') await Notification.requestPermission();
   return checkAlertAccess();
 }

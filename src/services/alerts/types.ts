@@ -16,6 +16,3 @@ export interface AlertListeners {
   /** In a browser only, where the page shows it too. */
   onFire(alert: Alert): void;
 }
-
-/** `unasked`: the system will still show its prompt. */
-export type AlertAccess = 'granted' | 'unasked' | 'denied';

@@ -1,8 +1,8 @@
 import * as Location from 'expo-location';
-import type { LocationAccess } from './types';
+import { toAccess, type LocationAccess } from './access';
 
-async function toAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
-  if (!permission.granted) return permission.canAskAgain ? 'unasked' : 'denied';
+async function toLocationAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
+  if (!permission.granted) return toAccess(permission);
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   return permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced'
     ? 'approximate'
@@ -11,7 +11,7 @@ async function toAccess(permission: Location.LocationPermissionResponse): Promis
 
 /** Never prompts. */
 export async function checkLocationAccess(): Promise<LocationAccess> {
-  return toAccess(await Location.getForegroundPermissionsAsync());
+  return toLocationAccess(await Location.getForegroundPermissionsAsync());
 }
 
 /** Prompts where the system still allows it, for use while the app is open only. */
@@ -19,5 +19,5 @@ export async function askLocationAccess(): Promise<LocationAccess> {
   // On Android even a request with nothing to ask sends the app to the background, which pauses a walk.
   const access = await checkLocationAccess();
   if (access === 'granted') return access;
-  return toAccess(await Location.requestForegroundPermissionsAsync());
+  return toLocationAccess(await Location.requestForegroundPermissionsAsync());
 }

@@ -1,4 +1,4 @@
-import type { LocationAccess } from './types';
+import type { LocationAccess } from './access';
 
 const POSITION_WAIT_MS = 5000;
 

@@ -1,8 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { LIMITS } from '@/core/limits';
 import { i18n } from '@/i18n';
 
-const LONGEST_SIDE_PX = 2048;
 const JPEG_QUALITY = 0.85;
 
 function refusePicture(cause: unknown): never {
@@ -21,10 +21,10 @@ export async function toJpeg(uri: string): Promise<string> {
   let image = await context.renderAsync().catch(refusePicture);
   try {
     const { width, height } = image;
-    if (Math.max(width, height) > LONGEST_SIDE_PX) {
+    if (Math.max(width, height) > LIMITS.photoSidePx) {
       const large = image;
       image = await context
-        .resize(width > height ? { width: LONGEST_SIDE_PX } : { height: LONGEST_SIDE_PX })
+        .resize(width > height ? { width: LIMITS.photoSidePx } : { height: LIMITS.photoSidePx })
         .renderAsync();
       large.release();
     }

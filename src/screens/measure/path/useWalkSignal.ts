@@ -5,7 +5,7 @@ import type { Drawing } from '@/components/map/drawings';
 import { isInView, toPixel } from '@/core/geometry/viewport';
 import { recheckLocationAccess, useLocationAccess } from '@/hooks/useLocation';
 import type { Fix } from '@/services/location/fix';
-import type { LocationAccess } from '@/services/permissions/types';
+import type { LocationAccess } from '@/services/permissions/access';
 import { holdSignal, useSignal, type Signal } from '@/store/walking';
 
 const RECHECK_MS = 3000;

@@ -43,7 +43,7 @@ async function open(permission = { granted: true }) {
   getAddress.mockResolvedValue('Padra, Gujarat');
   renderInApp(
     <Stack.Navigator>
-      <Stack.Screen name="GeotagCamera" component={GeotagCameraScreen} initialParams={{}} />
+      <Stack.Screen name="GeotagCamera" component={GeotagCameraScreen} />
     </Stack.Navigator>,
   );
   await waitFor(() => expect(watchLiveFix).toHaveBeenCalled());
